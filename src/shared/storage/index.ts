@@ -1,0 +1,9 @@
+export {
+  createRecordCollection,
+  type EntryCollection,
+  type RecordCollection,
+} from './recordCollection';
+export { isTombstone, type RecordEntry } from './recordEntry';
+export { StorageError, subscribeToStorageErrors } from './storageError';
+export { createStoredValue, type StoredValue } from './storedValue';
+export { createVersionedStorage, type VersionedStorage } from './versionedStorage';
