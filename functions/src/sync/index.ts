@@ -1,0 +1,2 @@
+export { deleteCloudData } from './deleteCloudData';
+export { syncRecords } from './syncRecords';
