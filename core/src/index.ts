@@ -12,3 +12,36 @@ export * from './schemas/routeOption';
 export * from './schemas/tripPlan';
 export * from './schemas/vehicle';
 export * from './schemas/waypoint';
+
+export { type CurvePoint, getBatteryCurve, interpolateCurve } from './battery/batteryCurve';
+export {
+  type BatterySegment,
+  findThresholdDistanceM,
+  getBatterySegments,
+} from './battery/batterySegments';
+export { findMinimumChargeTargetPct, findMinimumStartChargePct } from './battery/minimumCharge';
+export { applyChargeTarget, recalculateRoute } from './battery/recalculation';
+export { type Breach, findFirstBreach, getBatteryStatus } from './battery/routeStatus';
+export {
+  type BatterySettings,
+  DEFAULT_CHARGE_TARGET_PCT,
+  getDeparturePct,
+  getDwellS,
+} from './battery/stateOfCharge';
+export {
+  calibrateVehicle,
+  type CalibrationResult,
+  getLoggableLegCount,
+  MIN_CALIBRATION_USAGE_PCT,
+} from './energy/calibration';
+export { estimateLegEnergyWh } from './energy/legEnergy';
+export { getTypicalRangeM } from './energy/typicalRange';
+export { getDistanceM } from './geometry/distance';
+export { decodePolyline, encodePolyline } from './geometry/polyline';
+export { createRoutePath, type RoutePath } from './geometry/routePath';
+export { simplifyPath } from './geometry/simplifyPath';
+export { findRepeatedWaypointIndex } from './planning/repeatedWaypoint';
+export { selectBestRouteIndex } from './route/bestRoute';
+export { createGpx, createGpxFileName } from './route/gpx';
+export { type RouteSummary, summarizeRoute } from './route/routeSummary';
+export { getSchedule, type ScheduleEntry } from './route/schedule';
