@@ -1,4 +1,4 @@
-import { isNewerRecord, type SyncRecord } from '@arrivolt/core';
+import { isNewerRecord, type SyncEntry, type SyncRecord } from '@arrivolt/core';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
 import { recordDocumentSchema } from './recordDocument';
@@ -12,8 +12,8 @@ interface UserTransaction {
 }
 
 interface StoreResult extends UserDocument {
-  /** The stored records that an uploaded one tied with or lost to. */
-  winningEntries: ValidEntry[];
+  /** The stored records that an upload did not replace. */
+  retainedEntries: SyncEntry[];
 }
 
 function getRecordRef(userRef: DocumentReference, entry: ValidEntry): DocumentReference {
@@ -44,22 +44,23 @@ export async function storeEntries(
 ): Promise<StoreResult> {
   const { transaction, userRef, user } = userTransaction;
   const recordsByPath = await readRecordsByPath(userTransaction, entries);
-  const winningEntries: ValidEntry[] = [];
+  const retainedEntries: SyncEntry[] = [];
   let lastSequenceMs = getNextSequenceMs(user);
 
   for (const entry of entries) {
     const recordRef = getRecordRef(userRef, entry);
     const storedRecord = recordsByPath.get(recordRef.path);
-    if (storedRecord && !isNewerRecord(entry.record, storedRecord)) {
-      winningEntries.push({ collection: entry.collection, record: storedRecord });
-    } else {
+    const isNewer = !storedRecord || isNewerRecord(entry.record, storedRecord);
+    if (isNewer && !entry.isFutureStamped) {
       lastSequenceMs += 1;
       transaction.set(recordRef, { sequenceMs: lastSequenceMs, record: entry.record });
       recordsByPath.set(recordRef.path, entry.record);
+    } else if (storedRecord) {
+      retainedEntries.push({ collection: entry.collection, record: storedRecord });
     }
   }
 
   const updatedUser = { ...user, lastSequenceMs };
   transaction.set(userRef, updatedUser, { merge: true });
-  return { ...updatedUser, winningEntries };
+  return { ...updatedUser, retainedEntries };
 }

@@ -16,7 +16,7 @@ export async function syncRecords(
   const cursorMs = lastSyncAt === null ? null : Date.parse(lastSyncAt);
   const { validEntries, rejectedRecords } = validateEntries(records, Date.now());
 
-  const { winningEntries, lastSequenceMs, deletedAtMs } = await firestore.runTransaction(
+  const { retainedEntries, lastSequenceMs, deletedAtMs } = await firestore.runTransaction(
     async (transaction) => {
       const user = await readUserDocument(transaction, userRef);
       if (cursorMs !== null && cursorMs < user.deletedAtMs) {
@@ -35,7 +35,7 @@ export async function syncRecords(
 
   return {
     // The page is read later, so it comes last: of two versions of a record, the last one counts.
-    records: [...winningEntries, ...page.entries],
+    records: [...retainedEntries, ...page.entries],
     rejectedRecords,
     hasMore: page.hasMore,
     lastSyncAt: new Date(page.cursorMs).toISOString(),

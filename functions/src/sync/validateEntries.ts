@@ -14,6 +14,7 @@ const identifiedRecordSchema = z.object({ id: z.string() });
 export interface ValidEntry {
   collection: CollectionName;
   record: SyncRecord;
+  isFutureStamped: boolean;
 }
 
 interface ValidationResult {
@@ -31,11 +32,13 @@ export function validateEntries(entries: SyncEntry[], nowMs: number): Validation
     if (!result.success) {
       const id = identifiedRecordSchema.safeParse(record).data?.id ?? null;
       rejectedRecords.push({ collection, id, reason: 'invalidRecord' });
-    } else if (Date.parse(result.data.updatedAt) > nowMs + MAX_CLOCK_SKEW_MS) {
-      rejectedRecords.push({ collection, id: result.data.id, reason: 'futureTimestamp' });
-    } else {
-      validEntries.push({ collection, record: result.data });
+      continue;
     }
+    const isFutureStamped = Date.parse(result.data.updatedAt) > nowMs + MAX_CLOCK_SKEW_MS;
+    if (isFutureStamped) {
+      rejectedRecords.push({ collection, id: result.data.id, reason: 'futureTimestamp' });
+    }
+    validEntries.push({ collection, record: result.data, isFutureStamped });
   }
   return { validEntries, rejectedRecords };
 }

@@ -82,8 +82,16 @@ export function createRecordCollection<Item extends SyncRecord>({
     return !ids.some((id) => failedWriteIds.has(id));
   }
 
+  /** An unchanged record keeps its identity, so that a sync does not reset a form that shows it. */
+  function parseEntry(entry: RecordEntry): RecordEntry<Item> {
+    const { record, syncStatus } = entryFormat.schema.parse(entry);
+    const currentRecord = getEntries().get(record.id)?.record;
+    const isUnchanged = currentRecord && JSON.stringify(currentRecord) === JSON.stringify(record);
+    return { record: isUnchanged ? currentRecord : record, syncStatus };
+  }
+
   function putEntries(entries: RecordEntry[]): Promise<boolean> {
-    const validEntries = entries.map((entry) => entryFormat.schema.parse(entry));
+    const validEntries = entries.map(parseEntry);
     if (validEntries.length > 0) {
       store.setState(createState([...getEntries().values(), ...validEntries]));
     }
