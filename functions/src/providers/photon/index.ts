@@ -1,0 +1,54 @@
+import type { Coordinate, GeocodingApi, Language, Place } from '@arrivolt/core';
+import { z } from 'zod';
+
+import { formatDegrees } from '../degrees';
+import { createUpstreamClient, parseUpstreamResponse } from '../upstream';
+import { featureSchema, toPlace } from './feature';
+
+const MAX_RESULT_COUNT = 10;
+
+const responseSchema = z.object({ features: z.array(featureSchema) });
+
+function toPositionQuery({ lat, lng }: Coordinate): Record<string, string> {
+  return { lat: formatDegrees(lat), lon: formatDegrees(lng) };
+}
+
+/** Photon returns a city once for each of its boundaries, and a street once for each way. */
+function removeDuplicates(places: Place[]): Place[] {
+  return places.filter(
+    (place) =>
+      place ===
+      places.find(
+        ({ label, secondaryLabel }) =>
+          label === place.label && secondaryLabel === place.secondaryLabel
+      )
+  );
+}
+
+export function createPhotonProvider(baseUrl: string): GeocodingApi {
+  const fetchUpstream = createUpstreamClient('Photon', baseUrl);
+
+  async function fetchPlaces(
+    path: string,
+    query: Record<string, string>,
+    language: Language
+  ): Promise<Place[]> {
+    // Photon rejects a `lang` parameter that it has not imported; the header falls back instead.
+    const response = await fetchUpstream(path, { query, headers: { 'Accept-Language': language } });
+    const { features } = parseUpstreamResponse(response, responseSchema);
+    return removeDuplicates(features.map(toPlace).filter((place) => place !== null));
+  }
+
+  return {
+    searchPlaces({ query, language, locationBias }) {
+      const biasQuery = locationBias && toPositionQuery(locationBias);
+      const limit = String(MAX_RESULT_COUNT);
+      return fetchPlaces('/api', { q: query, limit, ...biasQuery }, language);
+    },
+
+    async fetchNearestPlace({ language, ...position }) {
+      const [nearestPlace] = await fetchPlaces('/reverse', toPositionQuery(position), language);
+      return nearestPlace ?? null;
+    },
+  };
+}
