@@ -1,0 +1,23 @@
+export const API_URL = 'http://127.0.0.1:5001/demo-arrivolt/us-central1/api';
+
+interface PostOptions {
+  /** Without it, the request has no Authorization header. */
+  idToken?: string;
+  apiUrl?: string;
+}
+
+export function postText(path: string, text: string, { idToken, apiUrl = API_URL }: PostOptions) {
+  return fetch(apiUrl + path, {
+    method: 'POST',
+    headers: {
+      'Content-Type': 'application/json',
+      ...(idToken && { Authorization: `Bearer ${idToken}` }),
+    },
+    body: text,
+  });
+}
+
+export async function postJson(path: string, body: unknown, options: PostOptions = {}) {
+  const response = await postText(path, JSON.stringify(body), options);
+  return { status: response.status, body: await response.json() };
+}
