@@ -40,6 +40,8 @@ export { getDistanceM } from './geometry/distance';
 export { decodePolyline, encodePolyline } from './geometry/polyline';
 export { createRoutePath, type RoutePath } from './geometry/routePath';
 export { simplifyPath } from './geometry/simplifyPath';
+export type { PlanRequest } from './planning/planRequest';
+export { type PlanStep, planTrip } from './planning/planTrip';
 export { findRepeatedWaypointIndex } from './planning/repeatedWaypoint';
 export { selectBestRouteIndex } from './route/bestRoute';
 export { createGpx, createGpxFileName } from './route/gpx';

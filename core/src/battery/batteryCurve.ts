@@ -9,7 +9,7 @@ import {
   interpolateItems,
 } from '../math/interpolation';
 import type { RouteOption } from '../schemas/routeOption';
-import { type BatterySettings, getDeparturePct, simulateLegs } from './stateOfCharge';
+import { type BatterySettings, getDeparturesPct, simulateLegs } from './stateOfCharge';
 
 export interface CurvePoint {
   legIndex: number;
@@ -22,7 +22,7 @@ export interface CurvePoint {
 /** A stop has two points at the same distance: the arrival, then the departure. */
 export function getBatteryCurve(route: RouteOption, settings: BatterySettings): CurvePoint[] {
   const legs = simulateLegs(route.legs, settings.vehicle, settings.startChargePct);
-  const departuresPct = [settings.startChargePct, ...legs.map(getDeparturePct)];
+  const departuresPct = getDeparturesPct(legs, settings.startChargePct);
   const legProfiles = Object.values(groupBy(route.batteryProfile, (point) => point.legIndex));
 
   return legProfiles.flatMap((profile) => {

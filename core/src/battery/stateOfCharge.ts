@@ -13,16 +13,24 @@ export interface BatterySettings {
   reservePct: number;
 }
 
-/** The fields of a leg that do not depend on the state of charge. */
-export type LegEstimate = Omit<Leg, 'arrivalPct' | 'dwellS'>;
+type LegArrival = Pick<Leg, 'arrivalPct' | 'chargeTargetPct'>;
 
 export function convertEnergyToPct(energyWh: number, { capacityKwh }: Battery): number {
   return (energyWh / (capacityKwh * 1000)) * 100;
 }
 
+export function getArrivalPct(vehicle: Battery, departurePct: number, energyWh: number): number {
+  return roundToTenth(departurePct - convertEnergyToPct(energyWh, vehicle));
+}
+
 /** Returns the charge with which the rider leaves the waypoint at the end of `leg`. */
-export function getDeparturePct(leg: Pick<Leg, 'arrivalPct' | 'chargeTargetPct'>): number {
+export function getDeparturePct(leg: LegArrival): number {
   return Math.max(leg.arrivalPct, leg.chargeTargetPct ?? leg.arrivalPct);
+}
+
+/** Returns the charge with which the rider leaves each waypoint, starting with the origin. */
+export function getDeparturesPct(legs: readonly LegArrival[], startChargePct: number): number[] {
+  return [startChargePct, ...legs.map(getDeparturePct)];
 }
 
 /** Returns the time to charge from `arrivalPct`, or from empty if that is negative. */
@@ -33,15 +41,15 @@ export function getDwellS(vehicle: Battery, arrivalPct: number, targetPct: numbe
 }
 
 /** Adds `arrivalPct` and `dwellS`. Each leg starts from the rounded arrival before it. */
-export function simulateLegs(
-  legs: readonly LegEstimate[],
+export function simulateLegs<Input extends Pick<Leg, 'energyWh' | 'chargeTargetPct'>>(
+  legs: readonly Input[],
   vehicle: Battery,
   startChargePct: number
-): Leg[] {
+): (Input & Pick<Leg, 'arrivalPct' | 'dwellS'>)[] {
   let departurePct = startChargePct;
   return legs.map((leg) => {
     const { energyWh, chargeTargetPct } = leg;
-    const arrivalPct = roundToTenth(departurePct - convertEnergyToPct(energyWh, vehicle));
+    const arrivalPct = getArrivalPct(vehicle, departurePct, energyWh);
     departurePct = getDeparturePct({ arrivalPct, chargeTargetPct });
     return { ...leg, arrivalPct, dwellS: getDwellS(vehicle, arrivalPct, chargeTargetPct) };
   });

@@ -1,0 +1,61 @@
+import { estimateLegEnergyWh } from '../energy/legEnergy';
+import { createPathIndex } from '../geometry/pathIndex';
+import { getItem } from '../math/getItem';
+import { getPrefixSums } from '../math/prefixSums';
+import type { LegModel } from '../planning/legModel';
+import type { ParsedPlanRequest } from '../planning/planRequest';
+import type { Charger } from '../schemas/charger';
+import { CHARGER_SEARCH_RADIUS_M } from './routeChargers';
+
+/** The road from the route to a charger, as a multiple of the straight-line offset. */
+const DETOUR_FACTOR = 2;
+
+/** A charger beside one leg. A charger beside several legs is a candidate on each. */
+export interface Candidate {
+  charger: Charger;
+  legIndex: number;
+  /** The distance from the origin to the point where the detour leaves the route. */
+  routeDistanceM: number;
+  /** The energy from the start of the leg to that point. */
+  legEnergyWh: number;
+  /** One way, like `detourEnergyWh`. */
+  detourM: number;
+  detourEnergyWh: number;
+}
+
+/** Returns the candidates in riding order. */
+export function locateCandidates(
+  chargers: readonly Charger[],
+  legs: readonly LegModel[],
+  vehicle: ParsedPlanRequest['vehicle']
+): Candidate[] {
+  const legStartsM = getPrefixSums(legs.map((leg) => leg.distanceM));
+  const candidates: Candidate[] = [];
+
+  legs.forEach((leg, legIndex) => {
+    const pathIndex = createPathIndex(leg.path);
+    const flatMeter = {
+      distanceM: 1,
+      climbM: 0,
+      descentM: 0,
+      tempC: leg.weather.tempC,
+      headwindKmh: 0,
+    };
+    const detourWhPerM = estimateLegEnergyWh(vehicle, flatMeter);
+
+    for (const charger of chargers) {
+      const position = pathIndex.findNearestPosition(charger, CHARGER_SEARCH_RADIUS_M);
+      if (position === null) continue;
+      const detourM = DETOUR_FACTOR * position.offsetM;
+      candidates.push({
+        charger,
+        legIndex,
+        routeDistanceM: getItem(legStartsM, legIndex) + position.distanceM,
+        legEnergyWh: leg.estimateUpTo(position.distanceM).energyWh,
+        detourM,
+        detourEnergyWh: detourM * detourWhPerM,
+      });
+    }
+  });
+  return candidates.sort((first, second) => first.routeDistanceM - second.routeDistanceM);
+}

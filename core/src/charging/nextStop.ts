@@ -1,0 +1,50 @@
+import { type BatterySettings, DEFAULT_CHARGE_TARGET_PCT } from '../battery/stateOfCharge';
+import { getItem } from '../math/getItem';
+import type { Leg } from '../schemas/routeOption';
+import type { Candidate } from './candidates';
+import { predictChargerArrivalPct, type PredictedLeg, predictWaypointLegs } from './prediction';
+
+function getNetProgressM(candidate: Candidate): number {
+  return candidate.routeDistanceM - 2 * candidate.detourM;
+}
+
+/** Returns the stop to add after `stops`, or undefined if none is needed or none helps. */
+export function findNextStop(
+  directLegs: readonly Leg[],
+  stops: readonly Candidate[],
+  candidatesAhead: readonly Candidate[],
+  settings: BatterySettings
+): Candidate | undefined {
+  const legs = predictWaypointLegs(directLegs, stops, settings);
+  const unreachableLeg = legs.find((leg) => leg.arrivalPct < 0);
+  const startedLegs = unreachableLeg ? legs.slice(0, unreachableLeg.legIndex + 1) : legs;
+
+  function predictArrivalPct(candidate: Candidate): number {
+    return predictChargerArrivalPct(candidate, getItem(legs, candidate.legIndex), settings);
+  }
+
+  // A stop does not help if its detour uses what it adds, or if a later target of the rider's own
+  // restores the same charge anyway.
+  function raisesArrival(candidate: Candidate, { legIndex, arrivalPct }: PredictedLeg): boolean {
+    const legsWithStop = predictWaypointLegs(directLegs, [...stops, candidate], settings);
+    return getItem(legsWithStop, legIndex).arrivalPct > arrivalPct;
+  }
+
+  const candidates = candidatesAhead
+    .filter((candidate) => candidate.legIndex < startedLegs.length)
+    .filter((candidate) => predictArrivalPct(candidate) < DEFAULT_CHARGE_TARGET_PCT);
+  const rankedCandidates = candidates
+    .filter((candidate) => predictArrivalPct(candidate) >= settings.reservePct)
+    .sort((first, second) => getNetProgressM(second) - getNetProgressM(first));
+
+  for (const breachedLeg of startedLegs.filter((leg) => leg.arrivalPct < settings.reservePct)) {
+    const stop = rankedCandidates.find((candidate) => raisesArrival(candidate, breachedLeg));
+    if (stop) return stop;
+  }
+
+  // Only an otherwise unreachable route takes a charger that is reached below the reserve.
+  if (!unreachableLeg) return undefined;
+  return candidates.find(
+    (candidate) => predictArrivalPct(candidate) > 0 && raisesArrival(candidate, unreachableLeg)
+  );
+}
