@@ -1,0 +1,2 @@
+export { useBottomInset } from './useBottomInset';
+export { useLayoutHeight } from './useLayoutHeight';

@@ -1,0 +1,3 @@
+export type { PageProps, PlaceTarget, StackParamList, TabParamList } from './routes';
+export { useAppNavigation } from './useAppNavigation';
+export { TAB_BAR_HEIGHT, useTabBarInset } from './useTabBarInset';

@@ -1,0 +1,2 @@
+export { shadows } from './shadows';
+export { type ColorName, type Colors, useColors } from './useColors';

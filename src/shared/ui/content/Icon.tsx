@@ -1,0 +1,18 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ReactElement } from 'react';
+
+import { type ColorName, useColors } from '../../theme';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decorative: the control or text beside it carries the accessibility label. */
+export function Icon({ name, size = 22, color = 'textSecondary' }: IconProps): ReactElement {
+  const colors = useColors();
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+}

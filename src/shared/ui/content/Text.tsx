@@ -1,0 +1,43 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type ColorName, useColors } from '../../theme';
+
+const VARIANT_CLASSES = {
+  displayLarge: 'text-display font-bold',
+  headline: 'text-headline font-bold',
+  title: 'text-title font-bold',
+  bodyStrong: 'text-body font-semibold',
+  bodyRegular: 'text-body font-normal leading-[21px]',
+  footnote: 'text-footnote font-medium',
+  footnoteStrong: 'text-footnote font-semibold',
+  overline: 'text-overline font-semibold',
+};
+
+export const MAX_FONT_SCALE = 2;
+
+export type TextVariant = keyof typeof VARIANT_CLASSES;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function Text({
+  variant = 'bodyRegular',
+  color = 'text',
+  className,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={clsx('font-sans', VARIANT_CLASSES[variant], className)}
+      style={[{ color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
+}

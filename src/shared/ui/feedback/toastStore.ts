@@ -1,0 +1,18 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  kind: 'success' | 'error';
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(message: string, kind: Toast['kind'] = 'success'): void {
+  useToastStore.setState({ toast: { message, kind } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { useBottomInset, useLayoutHeight } from '../../lib';
+
+const FOOTER_KEYBOARD_GAP = 12;
+/** Leaves room for the focused field's error and for the control after it. */
+const FIELD_KEYBOARD_GAP = 88;
+
+interface FormLayoutProps {
+  children: ReactNode;
+  /** An `ActionBar`, which stays above the keyboard. */
+  footer?: ReactNode;
+}
+
+export function FormLayout({ children, footer }: FormLayoutProps): ReactElement {
+  const bottomInset = useBottomInset();
+  const [footerHeight, handleFooterLayout] = useLayoutHeight();
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FIELD_KEYBOARD_GAP}
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+      >
+        <View className="gap-3 px-4 pt-2" style={{ paddingBottom: bottomInset }}>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: bottomInset - FOOTER_KEYBOARD_GAP }}
+        onLayout={handleFooterLayout}
+      >
+        {footer}
+      </KeyboardStickyView>
+    </>
+  );
+}
