@@ -1,0 +1,75 @@
+import type { UnitSystem } from '@arrivolt/core';
+
+import { DISPLAY_UNITS, type DisplayUnit } from './displayUnits';
+
+export interface Quantity {
+  value: string;
+  unit: string;
+  /** `value` and `unit`, joined by a no-break space. */
+  text: string;
+}
+
+type FractionDigits = 0 | 1 | 2;
+
+export interface QuantityFormatter {
+  formatDistance: (distanceM: number, fractionDigits?: FractionDigits) => Quantity;
+  formatElevation: (elevationM: number) => Quantity;
+  formatSpeed: (speedKmh: number) => Quantity;
+  formatConsumption: (consumptionWhKm: number, fractionDigits?: FractionDigits) => Quantity;
+  formatTemperature: (tempC: number) => Quantity;
+  formatEnergy: (energyWh: number) => Quantity;
+  formatCapacity: (capacityKwh: number) => Quantity;
+  formatPower: (powerKw: number) => Quantity;
+  formatPercent: (pct: number, fractionDigits?: FractionDigits) => Quantity;
+}
+
+export function createQuantityFormatter(locale: string, units: UnitSystem): QuantityFormatter {
+  const { distance, elevation, speed, consumption } = DISPLAY_UNITS[units];
+  const numberFormats = {
+    0: createNumberFormat(locale, 0, 0),
+    1: createNumberFormat(locale, 1, 1),
+    2: createNumberFormat(locale, 2, 2),
+  };
+  const powerFormat = createNumberFormat(locale, 0, 2);
+
+  function formatValue(value: number, unit: string, fractionDigits: FractionDigits): Quantity {
+    // `|| 0` replaces -0, which Intl prints with its sign.
+    const roundedValue = Number(value.toFixed(fractionDigits)) || 0;
+    return createQuantity(numberFormats[fractionDigits].format(roundedValue), unit);
+  }
+
+  function formatInUnit(
+    value: number,
+    unit: DisplayUnit,
+    fractionDigits: FractionDigits
+  ): Quantity {
+    return formatValue(value * unit.factor, unit.symbol, fractionDigits);
+  }
+
+  return {
+    formatDistance: (distanceM, fractionDigits = 1) =>
+      formatInUnit(distanceM, distance, fractionDigits),
+    formatElevation: (elevationM) => formatInUnit(elevationM, elevation, 0),
+    formatSpeed: (speedKmh) => formatInUnit(speedKmh, speed, 0),
+    formatConsumption: (consumptionWhKm, fractionDigits = 0) =>
+      formatInUnit(consumptionWhKm, consumption, fractionDigits),
+    formatTemperature: (tempC) =>
+      units === 'metric' ? formatValue(tempC, '°C', 0) : formatValue(tempC * 1.8 + 32, '°F', 0),
+    formatEnergy: (energyWh) => formatValue(energyWh / 1000, 'kWh', 2),
+    formatCapacity: (capacityKwh) => formatValue(capacityKwh, 'kWh', 1),
+    formatPower: (powerKw) => createQuantity(powerFormat.format(powerKw), 'kW'),
+    formatPercent: (pct, fractionDigits = 0) => formatValue(pct, '%', fractionDigits),
+  };
+}
+
+function createNumberFormat(
+  locale: string,
+  minimumFractionDigits: number,
+  maximumFractionDigits: number
+): Intl.NumberFormat {
+  return new Intl.NumberFormat(locale, { minimumFractionDigits, maximumFractionDigits });
+}
+
+function createQuantity(value: string, unit: string): Quantity {
+  return { value, unit, text: `${value}\u00A0${unit}` };
+}

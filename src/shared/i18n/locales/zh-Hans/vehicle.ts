@@ -1,0 +1,4 @@
+import type { Translation } from '../../translation';
+import type { vehicle as source } from '../en/vehicle';
+
+export const vehicle: Translation<typeof source> = {};
