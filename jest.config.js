@@ -1,4 +1,4 @@
-const ESM_PACKAGES = ['cheap-ruler', 'flatbush', 'flatqueue', 'kdbush'];
+const ESM_PACKAGES = ['cheap-ruler', 'flatbush', 'flatqueue', 'kdbush', 'p-timeout'];
 const NATIVE_PACKAGES = [
   '@?expo',
   '@?firebase',

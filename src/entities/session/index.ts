@@ -1,0 +1,1 @@
+export { setAccount, useAccount } from './model/sessionStore';

@@ -1,0 +1,28 @@
+import type { Language } from '@arrivolt/core';
+
+export interface Account {
+  userId: string;
+  email: string;
+}
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+/** A method rejects with an error whose `code` is a Firebase Auth error code. */
+export interface AuthService {
+  /** Passes null for a guest, with or without an anonymous session. */
+  subscribeToAccount: (listener: (account: Account | null) => void) => () => void;
+  /**
+   * Starts an anonymous session if there is no session. With `userId`, it rejects with the
+   * `ApiError` `unauthenticated` unless that user is signed in.
+   */
+  getIdToken: (userId?: string) => Promise<string>;
+  signIn: (credentials: Credentials) => Promise<void>;
+  createAccount: (credentials: Credentials) => Promise<void>;
+  sendPasswordReset: (email: string, language: Language) => Promise<void>;
+  signOut: () => Promise<void>;
+  reauthenticate: (password: string) => Promise<void>;
+  deleteAccount: () => Promise<void>;
+}

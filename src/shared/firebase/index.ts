@@ -1,0 +1,1 @@
+export { createFirebaseAuthService } from './firebaseAuthService';
