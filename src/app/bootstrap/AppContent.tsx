@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { useAutoSync } from '@/features/sync-data';
+
+import { AppNavigator } from '../navigation/AppNavigator';
+import { useLaunch } from './useLaunch';
+
+/** Renders nothing, under the splash screen, until the language and first screen are known. */
+export function AppContent(): ReactElement | null {
+  const { isLoaded } = useLaunch();
+  return isLoaded ? <LoadedApp /> : null;
+}
+
+function LoadedApp(): ReactElement {
+  useAutoSync();
+  return <AppNavigator />;
+}

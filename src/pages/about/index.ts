@@ -1,0 +1,2 @@
+export const DataSourcesPage = (): null => null;
+export const EstimateGuidePage = (): null => null;

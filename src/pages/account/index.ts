@@ -1,0 +1,2 @@
+export const AccountPage = (): null => null;
+export const PasswordResetPage = (): null => null;

@@ -1,0 +1,2 @@
+export const MapPickerPage = (): null => null;
+export const PlaceSearchPage = (): null => null;

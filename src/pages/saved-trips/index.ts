@@ -1,0 +1,1 @@
+export const SavedTripsPage = (): null => null;

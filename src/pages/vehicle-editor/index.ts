@@ -1,0 +1,2 @@
+export const ModelCatalogPage = (): null => null;
+export const VehicleEditorPage = (): null => null;

@@ -1,0 +1,28 @@
+const STEP_COUNT = 16;
+const STEP_INTERVAL_MS = 25;
+const HOLD_DURATION_MS = 200;
+
+/** Drags a finger from the centre of `locator`. `beforeRelease` runs while it is still down. */
+export async function dragByTouch(locator, { deltaX = 0, deltaY = 0, beforeRelease }) {
+  const page = locator.page();
+  // A trial tap waits until the element has stopped moving.
+  await locator.tap({ trial: true });
+  const box = await locator.boundingBox();
+  const session = await page.context().newCDPSession(page);
+
+  async function dispatchTouch(type, progress) {
+    const x = box.x + box.width / 2 + deltaX * progress;
+    const y = box.y + box.height / 2 + deltaY * progress;
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+  }
+
+  await dispatchTouch('touchStart', 0);
+  await page.waitForTimeout(HOLD_DURATION_MS);
+  for (let step = 1; step <= STEP_COUNT; step += 1) {
+    await dispatchTouch('touchMove', step / STEP_COUNT);
+    await page.waitForTimeout(STEP_INTERVAL_MS);
+  }
+  await page.waitForTimeout(HOLD_DURATION_MS);
+  await beforeRelease?.();
+  await dispatchTouch('touchEnd', 1);
+}
