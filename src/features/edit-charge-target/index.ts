@@ -1,0 +1,1 @@
+export { ChargeTargetDialog } from './ui/ChargeTargetDialog';
