@@ -1,1 +1,20 @@
-export async function loadVehicles(): Promise<void> {}
+export { selectNextVehicle } from './model/activeVehicle';
+export {
+  CATALOG_MODELS,
+  type CatalogModel,
+  findCatalogModel,
+  getCatalogModelName,
+} from './model/catalog';
+export {
+  activateVehicle,
+  createVehicleId,
+  deleteVehicle,
+  getActiveVehicle,
+  loadVehicles,
+  saveVehicle,
+  useActiveVehicle,
+  useVehicle,
+  useVehicles,
+  vehicleCollection,
+} from './model/vehicleStore';
+export { VEHICLE_ICONS, VehicleIcon } from './ui/VehicleIcon';

@@ -1,4 +1,18 @@
 import type { Translation } from '../../translation';
 import type { vehicle as source } from '../en/vehicle';
 
-export const vehicle: Translation<typeof source> = {};
+export const vehicle: Translation<typeof source> = {
+  types: {
+    scooter: 'Scooter',
+    motorcycle: 'Moto',
+  },
+  connectors: {
+    household: 'Presa domestica',
+    type1: 'Tipo 1',
+    type2: 'Tipo 2',
+    type3a: 'Tipo 3A',
+    ccs: 'CCS',
+  },
+  typicalRange: 'Autonomia tipica',
+  topSpeed: 'Velocità max',
+};
