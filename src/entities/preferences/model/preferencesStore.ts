@@ -6,6 +6,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { i18n } from '@/shared/i18n';
 import { createRecordCollection } from '@/shared/storage';
 
+import { createDevicePreferences } from './devicePreferences';
+
 type PreferencesPatch = Partial<Omit<Preferences, 'id' | 'updatedAt'>>;
 
 export const preferencesCollection = createRecordCollection({
