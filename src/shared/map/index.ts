@@ -1,1 +1,15 @@
-export type MapViewProps = object;
+export { type Bounds, fitCamera, getBounds, type Size } from './cameraFit';
+export {
+  type Caption,
+  getCaptionFrame,
+  getMarkerCaptions,
+  offsetFrame,
+  positionCaptions,
+  type Viewport,
+} from './captionLayout';
+export { CaptionView } from './CaptionView';
+export type { MapCamera, MapLine, MapMarker, MapViewProps } from './mapViewProps';
+export { CAPTION_Z_INDEX, type Frame, getMarkerFrame, MARKER_Z_INDEXES } from './markerFrame';
+export { MarkerView } from './MarkerView';
+export { convertZoomToScale, projectCoordinate, unprojectPoint } from './mercator';
+export { useMapSize } from './useMapSize';

@@ -1,0 +1,3 @@
+export { MapSheet } from './ui/MapSheet';
+export { RouteMap } from './ui/RouteMap';
+export { SHEET_HANDLE_HEIGHT } from './ui/SheetHandle';

@@ -1,0 +1,38 @@
+import { type Coordinate, decodePolyline, type RouteOption } from '@arrivolt/core';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { type Bounds, getBounds } from '@/shared/map';
+
+interface RouteGeometry {
+  /** The coordinates of each route. */
+  paths: Coordinate[][];
+  /** Covers every route and waypoint, so that selecting another route does not move the map. */
+  bounds: Bounds | null;
+}
+
+function getPolylines(routes: readonly RouteOption[]): string[] {
+  return routes.map(({ polyline }) => polyline);
+}
+
+function getCorners(bounds: Bounds | null): Coordinate[] {
+  if (!bounds) return [];
+  return [
+    { lat: bounds.north, lng: bounds.west },
+    { lat: bounds.south, lng: bounds.east },
+  ];
+}
+
+/** Both results keep their identity until a polyline or a waypoint's position changes. */
+export function useRouteGeometry(
+  routes: readonly RouteOption[],
+  waypoints: readonly Coordinate[]
+): RouteGeometry {
+  const getStablePolylines = useShallow(getPolylines);
+  const getStableBounds = useShallow(getBounds);
+
+  const polylines = getStablePolylines(routes);
+  const paths = useMemo(() => polylines.map((polyline) => decodePolyline(polyline)), [polylines]);
+  const corners = useMemo(() => getCorners(getBounds(paths.flat())), [paths]);
+  return { paths, bounds: getStableBounds([...corners, ...waypoints]) };
+}
