@@ -1,1 +1,1 @@
-export const PreviewMapView = (): null => null;
+export { PreviewMapView } from './PreviewMapView';

@@ -1,13 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Text } from 'react-native-svg';
 
-import { type ColorName, useColors } from '../theme';
+import { useColors } from '../theme';
 import { getCaptionFrame, type PositionedCaption } from './captionLayout';
 import { CAPTION_FONT_SIZE } from './captionText';
 
-interface CaptionViewProps extends Pick<PositionedCaption, 'text' | 'gap' | 'side'> {
-  color: ColorName;
-}
+type CaptionViewProps = Omit<PositionedCaption, 'id' | 'coordinate'>;
 
 const BASELINE_Y = 13;
 

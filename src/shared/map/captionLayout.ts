@@ -1,5 +1,6 @@
 import type { Coordinate } from '@arrivolt/core';
 
+import type { ColorName } from '../theme';
 import { estimateCaptionWidth, truncateCaption } from './captionText';
 import type { MapMarker } from './mapViewProps';
 import { type Frame, getMarkerFrame } from './markerFrame';
@@ -8,6 +9,7 @@ import type { Point } from './mercator';
 export interface Caption {
   id: string;
   text: string;
+  color: ColorName;
   coordinate: Coordinate;
   /** The horizontal distance from `coordinate` to the text. */
   gap: number;
@@ -58,7 +60,9 @@ function areOverlapping(first: Frame, second: Frame): boolean {
 
 export function getMarkerCaptions(markers: readonly MapMarker[]): Caption[] {
   return markers.flatMap(({ id, caption, coordinate }) =>
-    caption ? { id, coordinate, text: truncateCaption(caption), gap: MARKER_CAPTION_GAP } : []
+    caption
+      ? { id, coordinate, text: truncateCaption(caption), color: 'text', gap: MARKER_CAPTION_GAP }
+      : []
   );
 }
 

@@ -11,5 +11,11 @@ export { CaptionView } from './CaptionView';
 export type { MapCamera, MapLine, MapMarker, MapViewProps } from './mapViewProps';
 export { CAPTION_Z_INDEX, type Frame, getMarkerFrame, MARKER_Z_INDEXES } from './markerFrame';
 export { MarkerView } from './MarkerView';
-export { convertZoomToScale, projectCoordinate, unprojectPoint } from './mercator';
+export {
+  convertScaleToZoom,
+  convertZoomToScale,
+  type Point,
+  projectCoordinate,
+  unprojectPoint,
+} from './mercator';
 export { useMapSize } from './useMapSize';

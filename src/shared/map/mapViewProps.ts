@@ -34,7 +34,7 @@ export interface MapCamera {
 
 /** The map that an entry point passes to the app. It fills its parent. */
 export interface MapViewProps {
-  /** The map moves to each new object. Null keeps the current view, initially an overview. */
+  /** Applied when it or an inset changes. Null keeps the current view, initially an overview. */
   camera: MapCamera | null;
   markers: MapMarker[];
   lines: MapLine[];

@@ -1,0 +1,80 @@
+import { getDistanceM } from '@arrivolt/core';
+import { type ReactElement, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+
+import {
+  convertScaleToZoom,
+  type MapViewProps,
+  projectCoordinate,
+  unprojectPoint,
+  useMapSize,
+  type Viewport,
+} from '@/shared/map';
+import { useColors } from '@/shared/theme';
+
+import { demoRegion } from '../../demo-region';
+import { BaseMap } from './BaseMap';
+import { Grid } from './Grid';
+import { LineLayer } from './LineLayer';
+import { MarkerLayer } from './MarkerLayer';
+import { usePanZoom } from './usePanZoom';
+
+const DEMO_REGION_MARGIN_M = 40_000;
+
+/** Stands in for the Google map with a drawing of the demo region. */
+export function PreviewMapView({
+  camera,
+  markers,
+  lines,
+  topInset,
+  bottomInset,
+  onGestureEnd,
+}: MapViewProps): ReactElement {
+  const colors = useColors();
+  const svgRef = useRef<SVGSVGElement>(null);
+  const [{ width, height }, handleLayout] = useMapSize();
+  const centerPoint = { x: width / 2, y: (topInset + height - bottomInset) / 2 };
+  const transform = usePanZoom(svgRef, { camera, centerPoint, onGestureEnd });
+
+  const viewport = useMemo(
+    (): Viewport => ({
+      width,
+      getScreenPoint: (coordinate) => {
+        const { x, y } = projectCoordinate(coordinate);
+        return { x: transform.applyX(x), y: transform.applyY(y) };
+      },
+    }),
+    [transform, width]
+  );
+  const zoom = convertScaleToZoom(transform.k);
+  const center = unprojectPoint({
+    x: transform.invertX(centerPoint.x),
+    y: transform.invertY(centerPoint.y),
+  });
+  const isOutsideRegion = demoRegion.places.every(
+    (town) => getDistanceM(town, center) > DEMO_REGION_MARGIN_M
+  );
+
+  return (
+    <View
+      style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.mapLand }}
+      onLayout={handleLayout}
+    >
+      <svg
+        ref={svgRef}
+        data-testid="map"
+        width={width}
+        height={height}
+        fill="none"
+        strokeLinecap="round"
+        strokeLinejoin="round"
+        style={{ position: 'absolute', cursor: 'grab', touchAction: 'none' }}
+      >
+        {isOutsideRegion && <Grid transform={transform} />}
+        <BaseMap viewport={viewport} zoom={zoom} />
+        <LineLayer lines={lines} viewport={viewport} />
+      </svg>
+      <MarkerLayer markers={markers} viewport={viewport} zoom={zoom} topInset={topInset} />
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import { select } from 'd3-selection';
+import { type D3ZoomEvent, zoom as createZoom, zoomIdentity, type ZoomTransform } from 'd3-zoom';
+import { type RefObject, useEffectEvent, useLayoutEffect, useState } from 'react';
+
+import {
+  convertZoomToScale,
+  type MapCamera,
+  type MapViewProps,
+  type Point,
+  projectCoordinate,
+  unprojectPoint,
+} from '@/shared/map';
+
+interface PanZoomOptions extends Pick<MapViewProps, 'camera' | 'onGestureEnd'> {
+  /** The screen position of the camera's centre. */
+  centerPoint: Point;
+}
+
+type ZoomEvent = D3ZoomEvent<SVGSVGElement, unknown>;
+
+const DEMO_REGION_CAMERA = { center: { lat: 45.7, lng: 10.85 }, zoom: 8.7 };
+const SCALE_EXTENT: [number, number] = [convertZoomToScale(3), convertZoomToScale(17)];
+
+function createTransform({ center, zoom }: MapCamera, centerPoint: Point): ZoomTransform {
+  const { x, y } = projectCoordinate(center);
+  return zoomIdentity
+    .translate(centerPoint.x, centerPoint.y)
+    .scale(convertZoomToScale(zoom))
+    .translate(-x, -y);
+}
+
+/** Returns the transform from Web Mercator metres to the screen: `camera`, then drag, wheel and pinch. */
+export function usePanZoom(
+  svgRef: RefObject<SVGSVGElement | null>,
+  { camera, centerPoint, onGestureEnd }: PanZoomOptions
+): ZoomTransform {
+  const [transform, setTransform] = useState(() =>
+    createTransform(camera ?? DEMO_REGION_CAMERA, centerPoint)
+  );
+  const [behavior] = useState(() => createZoom<SVGSVGElement, unknown>().scaleExtent(SCALE_EXTENT));
+
+  const handleEnd = useEffectEvent((event: ZoomEvent) => {
+    if (!event.sourceEvent) return;
+    const [x, y] = event.transform.invert([centerPoint.x, centerPoint.y]);
+    onGestureEnd(unprojectPoint({ x, y }));
+  });
+
+  const moveCamera = useEffectEvent((target: MapCamera) => {
+    if (!svgRef.current) return;
+    select(svgRef.current).call(behavior.transform, createTransform(target, centerPoint));
+  });
+
+  useLayoutEffect(() => {
+    if (!svgRef.current) return;
+    behavior
+      .on('zoom', (event: ZoomEvent) => setTransform(event.transform))
+      .on('end', (event: ZoomEvent) => handleEnd(event));
+    select(svgRef.current).call(behavior);
+    moveCamera(DEMO_REGION_CAMERA);
+  }, [behavior, svgRef]);
+
+  useLayoutEffect(() => {
+    if (camera) moveCamera(camera);
+  }, [camera, centerPoint.x, centerPoint.y]);
+
+  return transform;
+}
