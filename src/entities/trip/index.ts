@@ -1,1 +1,46 @@
-export async function loadTrips(): Promise<void> {}
+export { useCachedResults } from './model/cachedResults';
+export { setChargeTarget, setReservePct, setStartChargePct } from './model/draftBattery';
+export {
+  applyDraftDefaults,
+  excludeCharger,
+  expireDraftValues,
+  setAutoCharge,
+  setAvoidMotorways,
+  setDepartureAt,
+  setExcludedChargerIds,
+  startNewTrip,
+} from './model/draftOptions';
+export { selectRoute, setPlannedRoutes } from './model/draftResults';
+export {
+  flushDraft,
+  getDraft,
+  subscribeToDraftReplacement,
+  useDraft,
+  useResults,
+} from './model/draftStore';
+export { openTripAsDraft, saveDraftAsTrip, updateDraftTrip, useDraftTrip } from './model/draftTrip';
+export {
+  addStop,
+  moveStop,
+  removeStop,
+  replaceStop,
+  setOrigin,
+  type WaypointError,
+} from './model/draftWaypoints';
+export { isRequestOutdated } from './model/inputComparison';
+export { loadTrips } from './model/loadTrips';
+export {
+  deleteTrip,
+  getTrip,
+  renameTrip,
+  tripCollection,
+  useTrip,
+  useTrips,
+} from './model/savedTrips';
+export {
+  type DraftDefaults,
+  getDraftInputs,
+  getDraftWaypoints,
+  type TripDraft,
+} from './model/tripDraft';
+export { getSelectedRoute, type TripRequest, type TripResults } from './model/tripResults';

@@ -1,0 +1,9 @@
+export { type LocationFailure, useCurrentPlace } from './model/currentPlace';
+export {
+  closeVehiclePrompt,
+  openSavedTrip,
+  useIsVehiclePromptOpen,
+} from './model/savedTripOpening';
+export { useAreResultsOutdated } from './model/tripRequest';
+export { usePlanTrip } from './model/usePlanTrip';
+export { PlanErrorBanner } from './ui/PlanErrorBanner';
