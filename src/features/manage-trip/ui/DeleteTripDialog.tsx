@@ -1,0 +1,43 @@
+import type { TripPlan } from '@arrivolt/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { deleteTrip } from '@/entities/trip';
+import { Dialog } from '@/shared/ui';
+
+import { useTripWrite } from '../model/useTripWrite';
+import { WriteFailureBanner } from './WriteFailureBanner';
+
+interface DeleteTripDialogProps {
+  /** A snapshot: the trip leaves the store before the deletion is persisted. */
+  trip: TripPlan;
+  onClose: () => void;
+  /** Called in place of `onClose` once the deletion is persisted. */
+  onDeleted: () => void;
+}
+
+export function DeleteTripDialog({
+  trip,
+  onClose,
+  onDeleted,
+}: DeleteTripDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const write = useTripWrite({
+    writeTrip: deleteTrip,
+    successMessage: t('tripActions.delete.deleted'),
+    onSuccess: onDeleted,
+  });
+  return (
+    <Dialog
+      title={t('tripActions.delete.title', { name: trip.name })}
+      message={t('tripActions.delete.message')}
+      confirmLabel={t('common.delete')}
+      isDestructive
+      isLoading={write.isPending}
+      onConfirm={() => write.startWrite(trip.id)}
+      onCancel={onClose}
+    >
+      {write.hasFailed && <WriteFailureBanner />}
+    </Dialog>
+  );
+}

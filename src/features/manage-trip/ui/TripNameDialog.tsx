@@ -1,0 +1,74 @@
+import { MAX_TRIP_NAME_LENGTH, tripPlanSchema } from '@arrivolt/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
+import type { ReactElement, ReactNode } from 'react';
+import { type FieldError, useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog, TextField } from '@/shared/ui';
+
+import { useTripWrite } from '../model/useTripWrite';
+import { WriteFailureBanner } from './WriteFailureBanner';
+
+const resolver = zodResolver(tripPlanSchema.pick({ name: true }));
+
+interface TripNameDialogProps {
+  title: string;
+  message?: string;
+  initialName: string;
+  successMessage: string;
+  writeTrip: (name: string) => Promise<boolean>;
+  onClose: () => void;
+  /** Further controls, under the name field. */
+  children?: ReactNode;
+}
+
+function getNameErrorMessage({ type }: FieldError, t: TFunction): string {
+  return type === 'too_big'
+    ? t('tripActions.name.tooLong', { max: String(MAX_TRIP_NAME_LENGTH) })
+    : t('tripActions.name.required');
+}
+
+export function TripNameDialog({
+  title,
+  message,
+  initialName,
+  successMessage,
+  writeTrip,
+  onClose,
+  children,
+}: TripNameDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({ resolver, defaultValues: { name: initialName } });
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'name' });
+  const write = useTripWrite({ writeTrip, successMessage, onSuccess: onClose });
+  const submitName = handleSubmit(({ name }) => write.startWrite(name));
+
+  return (
+    <Dialog
+      title={title}
+      message={message}
+      confirmLabel={t('common.save')}
+      isLoading={write.isPending}
+      onConfirm={submitName}
+      onCancel={onClose}
+    >
+      <TextField
+        ref={ref}
+        label={t('tripActions.name.label')}
+        value={value}
+        error={error && getNameErrorMessage(error, t)}
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        onChangeText={onChange}
+        onSubmitEditing={() => submitName()}
+      />
+      {children}
+      {write.hasFailed && <WriteFailureBanner />}
+    </Dialog>
+  );
+}
