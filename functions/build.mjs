@@ -12,13 +12,15 @@ const { values: options } = parseArgs({
   options: { entry: { type: 'string' }, outdir: { type: 'string' }, watch: { type: 'boolean' } },
 });
 
-const workspace = JSON.parse(await readFile(new URL('package.json', import.meta.url), 'utf8'));
+const lockfile = JSON.parse(
+  await readFile(new URL('../package-lock.json', import.meta.url), 'utf8')
+);
 const manifest = {
   private: true,
   main: 'index.js',
   engines: { node: NODE_VERSION },
   dependencies: Object.fromEntries(
-    EXTERNAL_PACKAGES.map((name) => [name, workspace.dependencies[name]])
+    EXTERNAL_PACKAGES.map((name) => [name, lockfile.packages[`node_modules/${name}`].version])
   ),
 };
 await mkdir(options.outdir, { recursive: true });

@@ -1,4 +1,4 @@
-import { readEngineUrl } from '../../functions/src/engineUrl';
+import { parseEngineUrl } from '../../functions/src/engineUrl';
 import { createOpenMeteoProvider } from '../../functions/src/providers/open-meteo';
 import { createOverpassProvider } from '../../functions/src/providers/overpass';
 import { createPhotonProvider } from '../../functions/src/providers/photon';
@@ -14,9 +14,8 @@ export function selectProviders(environment: NodeJS.Dict<string>): Providers {
     variableName: string,
     createProvider: (baseUrl: string) => Partial<Providers>
   ): Partial<Providers> {
-    return environment[variableName]
-      ? createProvider(readEngineUrl(environment, variableName))
-      : {};
+    const value = environment[variableName];
+    return value ? createProvider(parseEngineUrl(variableName, value)) : {};
   }
 
   const providers = {

@@ -4,24 +4,35 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onInit } from 'firebase-functions/core';
 import { onRequest } from 'firebase-functions/https';
+import { defineString } from 'firebase-functions/params';
 
 import { createApi } from './api';
-import { readEngineUrl } from './engineUrl';
+import { parseEngineUrl } from './engineUrl';
 import { createOpenMeteoProvider } from './providers/open-meteo';
 import { createOverpassProvider } from './providers/overpass';
 import { createPhotonProvider } from './providers/photon';
 import { createValhallaProvider } from './providers/valhalla';
 
+// These have no default, so the Firebase CLI does not deploy without them.
+const VALHALLA_URL = defineString('VALHALLA_URL');
+const PHOTON_URL = defineString('PHOTON_URL');
+const OPEN_METEO_URL = defineString('OPEN_METEO_URL');
+const OVERPASS_URL = defineString('OVERPASS_URL');
+
+function readEngineUrl(parameter: ReturnType<typeof defineString>): string {
+  return parseEngineUrl(parameter.name, parameter.value());
+}
+
 let app: Express;
 
-// A deployment loads this module without the environment; onInit runs only in an instance.
+// A deployment loads this module before the parameters have values; onInit runs only in an instance.
 onInit(() => {
   const firebaseApp = initializeApp();
   app = createApi({
-    ...createValhallaProvider(readEngineUrl(process.env, 'VALHALLA_URL')),
-    ...createPhotonProvider(readEngineUrl(process.env, 'PHOTON_URL')),
-    ...createOpenMeteoProvider(readEngineUrl(process.env, 'OPEN_METEO_URL')),
-    ...createOverpassProvider(readEngineUrl(process.env, 'OVERPASS_URL')),
+    ...createValhallaProvider(readEngineUrl(VALHALLA_URL)),
+    ...createPhotonProvider(readEngineUrl(PHOTON_URL)),
+    ...createOpenMeteoProvider(readEngineUrl(OPEN_METEO_URL)),
+    ...createOverpassProvider(readEngineUrl(OVERPASS_URL)),
     auth: getAuth(firebaseApp),
     firestore: getFirestore(firebaseApp),
   });

@@ -13,6 +13,8 @@ export function limitRequestRate(): RequestHandler {
     limit: MAX_REQUEST_COUNT,
     standardHeaders: true,
     legacyHeaders: false,
+    // onInit creates the app once, but within the first request, which this check rejects.
+    validate: { creationStack: false },
     keyGenerator: (_request, response) => response.locals.uid,
     handler: (_request, _response, next) => {
       next(
