@@ -1,0 +1,56 @@
+import { execFile } from 'node:child_process';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import { z } from 'zod';
+
+/** The default configuration points these at files that this build does not create. */
+const UNUSED_MJOLNIR_KEYS = [
+  'admin',
+  'landmarks',
+  'tile_extract',
+  'timezone',
+  'traffic_extract',
+  'transit_dir',
+  'transit_feeds_dir',
+];
+
+const configSchema = z.looseObject({ mjolnir: z.record(z.string(), z.unknown()) });
+
+interface TileOptions {
+  extractPath: string;
+  elevationDirectory: string | undefined;
+  outputDirectory: string;
+}
+
+async function runValhallaTool(toolArguments: string[]): Promise<string> {
+  const { stdout } = await promisify(execFile)(
+    'npx',
+    ['--no', '--', 'valhalla', ...toolArguments],
+    {
+      maxBuffer: Infinity,
+    }
+  );
+  return stdout;
+}
+
+async function createConfig({ elevationDirectory, outputDirectory }: TileOptions): Promise<object> {
+  const defaultConfig = await runValhallaTool([
+    'build_config',
+    `--mjolnir-tile-dir=${path.join(outputDirectory, 'tiles')}`,
+    `--additional-data-elevation=${elevationDirectory ?? ''}`,
+    '--service-limits-allow-hard-exclusions=true',
+  ]);
+  const { mjolnir, statsd, ...otherSections } = configSchema.parse(JSON.parse(defaultConfig));
+  const usedEntries = Object.entries(mjolnir).filter(([key]) => !UNUSED_MJOLNIR_KEYS.includes(key));
+  return { ...otherSections, mjolnir: Object.fromEntries(usedEntries) };
+}
+
+/** Returns the path of the configuration file that serves the tiles. */
+export async function buildTiles(options: TileOptions): Promise<string> {
+  const configPath = path.join(options.outputDirectory, 'valhalla.json');
+  await writeFile(configPath, JSON.stringify(await createConfig(options)));
+  await runValhallaTool(['build_tiles', '--config', configPath, options.extractPath]);
+  return configPath;
+}
