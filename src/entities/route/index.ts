@@ -1,3 +1,4 @@
+export { getSelectedRoute } from './model/selectedRoute';
 export { STATUS_STYLES } from './model/statusStyles';
 export { getStopNumber, getWaypointLabel } from './model/waypointLabel';
 export { getWindText } from './model/windText';

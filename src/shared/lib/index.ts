@@ -1,2 +1,3 @@
 export { useBottomInset } from './useBottomInset';
 export { useLayoutHeight } from './useLayoutHeight';
+export { useLayoutSize } from './useLayoutSize';

@@ -32,3 +32,4 @@ export { ActionRow } from './rows/ActionRow';
 export { OptionRow } from './rows/OptionRow';
 export { RowContent } from './rows/RowContent';
 export { SwitchRow } from './rows/SwitchRow';
+export { IconLabel } from './content/IconLabel';

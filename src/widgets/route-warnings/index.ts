@@ -1,0 +1,2 @@
+export { useReplan } from './model/useReplan';
+export { RouteWarnings } from './ui/RouteWarnings';

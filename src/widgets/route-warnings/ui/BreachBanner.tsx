@@ -1,0 +1,45 @@
+import type { Breach } from '@arrivolt/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/entities/preferences';
+import { getWaypointLabel, STATUS_STYLES } from '@/entities/route';
+import { Banner } from '@/shared/ui';
+
+interface BreachBannerProps {
+  breach: Breach;
+  reservePct: number;
+  children?: ReactNode;
+}
+
+export function BreachBanner({ breach, reservePct, children }: BreachBannerProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatter();
+  const stop = getWaypointLabel(breach.waypoint, t);
+
+  if (breach.arrivalPct < 0) {
+    const shortfall = formatPercent(-breach.arrivalPct, 1).text;
+    return (
+      <Banner
+        tone="danger"
+        icon={STATUS_STYLES.unreachable.icon}
+        title={t('routeWarnings.outOfRange.title', { stop })}
+        message={t('routeWarnings.outOfRange.shortfall', { shortfall })}
+      >
+        {children}
+      </Banner>
+    );
+  }
+  return (
+    <Banner
+      tone="warning"
+      title={stop}
+      message={t('routeWarnings.belowReserve', {
+        arrival: formatPercent(breach.arrivalPct, 1).text,
+        reserve: formatPercent(reservePct).text,
+      })}
+    >
+      {children}
+    </Banner>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAreResultsOutdated, usePlanTrip } from '@/features/plan-trip';
+import { Banner, Chip } from '@/shared/ui';
+
+import { useReplan } from '../model/useReplan';
+
+export function OutdatedWarning(): ReactElement | null {
+  const { t } = useTranslation();
+  const { canPlan } = usePlanTrip();
+  const replanTrip = useReplan();
+  if (!useAreResultsOutdated()) return null;
+
+  return (
+    <Banner
+      tone="primary"
+      icon="history"
+      title={t('routeWarnings.outdated.title')}
+      message={t('routeWarnings.outdated.message')}
+    >
+      {canPlan && (
+        <Chip
+          variant="surface"
+          icon="refresh"
+          label={t('routeWarnings.outdated.planAgain')}
+          onPress={replanTrip}
+        />
+      )}
+    </Banner>
+  );
+}
