@@ -1,4 +1,3 @@
-export { getSelectedRoute } from './model/selectedRoute';
 export { STATUS_STYLES } from './model/statusStyles';
 export { getStopNumber, getWaypointLabel } from './model/waypointLabel';
 export { getWindText } from './model/windText';

@@ -1,1 +1,1 @@
-export const RouteResultsPage = (): null => null;
+export { RouteResultsPage } from './ui/RouteResultsPage';

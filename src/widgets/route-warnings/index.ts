@@ -1,2 +1,1 @@
-export { useReplan } from './model/useReplan';
 export { RouteWarnings } from './ui/RouteWarnings';

@@ -1,8 +1,8 @@
 import { setAutoCharge } from '@/entities/trip';
 import { getActiveVehicle, saveVehicle } from '@/entities/vehicle';
+import { usePlanTrip } from '@/features/plan-trip';
 
 import type { ChargingFix } from './chargingFailure';
-import { useReplan } from './useReplan';
 
 function addType2Connector(): void {
   const vehicle = getActiveVehicle();
@@ -13,10 +13,10 @@ function addType2Connector(): void {
 
 /** Returns a function that applies `fix` to the draft or the active vehicle, and plans again. */
 export function useChargingFix(): (fix: ChargingFix) => void {
-  const replanTrip = useReplan();
+  const { startPlanning } = usePlanTrip();
   return (fix) => {
     if (fix === 'addChargingStops') setAutoCharge(true);
     if (fix === 'addAdapter') addType2Connector();
-    replanTrip();
+    startPlanning();
   };
 }

@@ -3,8 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/entities/preferences';
-import { getSelectedRoute } from '@/entities/route';
-import { selectRoute, setStartChargePct, type TripResults } from '@/entities/trip';
+import {
+  getSelectedRoute,
+  selectRoute,
+  setStartChargePct,
+  type TripResults,
+} from '@/entities/trip';
 import { useAreResultsOutdated, usePlanTrip } from '@/features/plan-trip';
 import { Chip } from '@/shared/ui';
 

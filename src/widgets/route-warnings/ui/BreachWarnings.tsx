@@ -1,8 +1,8 @@
 import { findFirstBreach } from '@arrivolt/core';
 import type { ReactElement } from 'react';
 
-import { getSelectedRoute, STATUS_STYLES } from '@/entities/route';
-import type { TripResults } from '@/entities/trip';
+import { STATUS_STYLES } from '@/entities/route';
+import { getSelectedRoute, type TripResults } from '@/entities/trip';
 
 import { isChargingFailure } from '../model/chargingFailure';
 import { BreachBanner } from './BreachBanner';

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/entities/preferences';
-import { getSelectedRoute } from '@/entities/route';
-import type { TripResults } from '@/entities/trip';
+import { getSelectedRoute, type TripResults } from '@/entities/trip';
 import { Banner } from '@/shared/ui';
 
 /** `status` compares only arrivals, so regeneration after a pass can hide an empty battery. */

@@ -4,12 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useAreResultsOutdated, usePlanTrip } from '@/features/plan-trip';
 import { Banner, Chip } from '@/shared/ui';
 
-import { useReplan } from '../model/useReplan';
-
 export function OutdatedWarning(): ReactElement | null {
   const { t } = useTranslation();
-  const { canPlan } = usePlanTrip();
-  const replanTrip = useReplan();
+  const { canPlan, startPlanning } = usePlanTrip();
   if (!useAreResultsOutdated()) return null;
 
   return (
@@ -24,7 +21,7 @@ export function OutdatedWarning(): ReactElement | null {
           variant="surface"
           icon="refresh"
           label={t('routeWarnings.outdated.planAgain')}
-          onPress={replanTrip}
+          onPress={startPlanning}
         />
       )}
     </Banner>

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import {
+  getDraftWaypoints,
+  getSelectedRoute,
+  selectRoute,
+  type TripResults,
+  useDraft,
+} from '@/entities/trip';
+import { RouteMap } from '@/widgets/route-map';
+
+import { useCursorDistanceM } from '../model/cursorStore';
+
+interface ResultsMapProps {
+  /** Null while a plan is in progress, when the map shows only the draft's waypoints. */
+  results: TripResults | null;
+  topInset: number;
+  bottomInset: number;
+}
+
+export function ResultsMap({ results, ...insets }: ResultsMapProps): ReactElement {
+  const draft = useDraft();
+  const cursorDistanceM = useCursorDistanceM();
+  if (!results) return <RouteMap waypoints={getDraftWaypoints(draft)} {...insets} />;
+  return (
+    <RouteMap
+      waypoints={getSelectedRoute(results).waypoints}
+      routes={results.routes}
+      selectedRouteIndex={results.selectedRouteIndex}
+      batterySettings={results.request}
+      onSelectRoute={selectRoute}
+      cursorDistanceM={cursorDistanceM}
+      {...insets}
+    />
+  );
+}
