@@ -1,2 +1,2 @@
-export const MapPickerPage = (): null => null;
-export const PlaceSearchPage = (): null => null;
+export { MapPickerPage } from './ui/MapPickerPage';
+export { PlaceSearchPage } from './ui/PlaceSearchPage';

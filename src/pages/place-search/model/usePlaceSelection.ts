@@ -1,0 +1,61 @@
+import type { Place } from '@arrivolt/core';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { addStop, replaceStop, setOrigin, type WaypointError } from '@/entities/trip';
+import { type LocationFailure, useCurrentPlace } from '@/features/plan-trip';
+import { type PlaceTarget, useAppNavigation } from '@/shared/navigation';
+
+import { addRecentPlace } from './recentPlaces';
+
+export type SelectionError = WaypointError | LocationFailure;
+
+interface PlaceSelection {
+  error: SelectionError | null;
+  isLocating: boolean;
+  selectPlace: (place: Place) => void;
+  selectCurrentPlace: () => Promise<void>;
+  clearError: () => void;
+}
+
+function assignPlace(
+  target: PlaceTarget,
+  place: Place,
+  isCurrentLocation: boolean
+): WaypointError | null {
+  switch (target.kind) {
+    case 'origin':
+      return setOrigin(place, { isCurrentLocation });
+    case 'newStop':
+      return addStop(place);
+    case 'stop':
+      return replaceStop(target.stopId, place);
+  }
+}
+
+/** Puts the selected place into the draft and returns to Planner, unless the draft rejects it. */
+export function usePlaceSelection(target: PlaceTarget): PlaceSelection {
+  const navigation = useAppNavigation();
+  const { isLocating, findCurrentPlace } = useCurrentPlace();
+  const [error, setError] = useState<SelectionError | null>(null);
+
+  function selectPlace(place: Place, { isCurrentLocation = false } = {}): void {
+    // Ignores a second tap, and a position that arrives after the rider has left.
+    if (!navigation.isFocused()) return;
+    const waypointError = assignPlace(target, place, isCurrentLocation);
+    setError(waypointError);
+    if (waypointError) return;
+    if (!isCurrentLocation) void addRecentPlace(place);
+    Keyboard.dismiss();
+    navigation.popTo('Tabs', { screen: 'Planner' });
+  }
+
+  async function selectCurrentPlace(): Promise<void> {
+    setError(null);
+    const result = await findCurrentPlace();
+    if (result.status === 'found') selectPlace(result.place, { isCurrentLocation: true });
+    else setError(result.status);
+  }
+
+  return { error, isLocating, selectPlace, selectCurrentPlace, clearError: () => setError(null) };
+}
