@@ -14,6 +14,7 @@ export { selectRoute, setPlannedRoutes } from './model/draftResults';
 export {
   flushDraft,
   getDraft,
+  getResults,
   subscribeToDraftReplacement,
   useDraft,
   useResults,

@@ -6,4 +6,6 @@ export {
 } from './model/savedTripOpening';
 export { useAreResultsOutdated } from './model/tripRequest';
 export { usePlanTrip } from './model/usePlanTrip';
+export { BatterySliders } from './ui/BatterySliders';
+export { LocationFailureBanner } from './ui/LocationFailureBanner';
 export { PlanErrorBanner } from './ui/PlanErrorBanner';

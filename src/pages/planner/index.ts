@@ -1,1 +1,1 @@
-export const PlannerPage = (): null => null;
+export { PlannerPage } from './ui/PlannerPage';

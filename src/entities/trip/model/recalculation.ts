@@ -3,18 +3,32 @@ import {
   DEFAULT_CHARGE_TARGET_PCT,
   findMinimumChargeTargetPct,
   recalculateRoute,
+  type RouteOption,
   type TripInputs,
 } from '@arrivolt/core';
 
 import type { TripDraft } from './tripDraft';
 import type { TripResults } from './tripResults';
 
+/** A failed search for charging stops says nothing about a trip with more usable charge. */
+function clearChargingFailure(route: RouteOption): RouteOption {
+  if (route.chargingStatus === 'requestFailed') return route;
+  const hasChargingStop = route.waypoints.some((waypoint) => waypoint.kind === 'charge');
+  return {
+    ...route,
+    chargingStatus: hasChargingStop ? 'added' : 'notNeeded',
+    nearbyConnectors: [],
+  };
+}
+
 /** Recalculates `results` with the start charge and the reserve of `draft`. */
 export function applyBatteryLevels(results: TripResults, draft: TripDraft): TripResults {
   const { startChargePct, reservePct } = draft;
   const request = { ...results.request, startChargePct, reservePct };
   const routes = results.routes.map((route) => recalculateRoute(route, request));
-  return { ...results, request, routes };
+  const hasMoreCharge =
+    startChargePct > results.request.startChargePct || reservePct < results.request.reservePct;
+  return { ...results, request, routes: hasMoreCharge ? routes.map(clearChargingFailure) : routes };
 }
 
 /** A target at one of the rider's stops applies to every route, one at a charger to its own. */

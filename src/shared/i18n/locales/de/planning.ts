@@ -11,6 +11,7 @@ export const planning: Translation<typeof source> = {
     tooManyStops: 'Eine Tour kann bis zu 10 Stopps haben.',
   },
   location: {
+    openSettings: 'Einstellungen',
     denied: {
       title: 'Standortzugriff ist aus',
       message: 'Suche den Ort oder erlaube den Zugriff in den Einstellungen deines Handys.',

@@ -8,6 +8,7 @@ export const planning = {
     tooManyStops: 'A trip can have up to 10 stops.',
   },
   location: {
+    openSettings: 'Open settings',
     denied: {
       title: 'Location access is off',
       message: 'Search for the place instead, or allow access in your phone’s settings.',

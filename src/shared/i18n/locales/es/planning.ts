@@ -11,6 +11,7 @@ export const planning: Translation<typeof source> = {
     tooManyStops: 'Un viaje puede tener hasta 10 paradas.',
   },
   location: {
+    openSettings: 'Abrir ajustes',
     denied: {
       title: 'Acceso a la ubicación desactivado',
       message: 'Busca el lugar o permite el acceso en los ajustes del teléfono.',

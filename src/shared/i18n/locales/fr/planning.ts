@@ -11,6 +11,7 @@ export const planning: Translation<typeof source> = {
     tooManyStops: 'Un trajet peut compter jusqu’à 10 étapes.',
   },
   location: {
+    openSettings: 'Ouvrir les réglages',
     denied: {
       title: 'Accès à la position désactivé',
       message: 'Recherchez le lieu ou autorisez l’accès dans les réglages du téléphone.',

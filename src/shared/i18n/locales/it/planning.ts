@@ -11,6 +11,7 @@ export const planning: Translation<typeof source> = {
     tooManyStops: 'Un viaggio può avere al massimo 10 tappe.',
   },
   location: {
+    openSettings: 'Apri impostazioni',
     denied: {
       title: 'Accesso alla posizione disattivato',
       message: 'Cerca il luogo, oppure consenti l’accesso nelle impostazioni del telefono.',

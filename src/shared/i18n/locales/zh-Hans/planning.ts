@@ -11,6 +11,7 @@ export const planning: Translation<typeof source> = {
     tooManyStops: '一个行程最多可有 10 个途经点。',
   },
   location: {
+    openSettings: '打开系统设置',
     denied: {
       title: '未开启定位权限',
       message: '请搜索地点，或在系统设置中允许定位。',
