@@ -35,3 +35,12 @@ export async function planRoadRoute(positions, overrides = {}, api = createRoadA
   const [route] = await planTrip(createRoadRequest(positions, overrides), api);
   return route;
 }
+
+export function getChargerIds(route) {
+  return route.waypoints.flatMap((waypoint) => waypoint.chargerId ?? []);
+}
+
+/** Plans with `autoCharge`. From 100 % the reserve lasts 34 km, and from 80 % it lasts 26 km. */
+export function planWithChargers(positions, chargers, overrides = {}) {
+  return planRoadRoute(positions, { autoCharge: true, ...overrides }, createRoadApi({ chargers }));
+}

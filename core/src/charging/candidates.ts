@@ -1,5 +1,5 @@
 import { estimateLegEnergyWh } from '../energy/legEnergy';
-import { createPathIndex } from '../geometry/pathIndex';
+import { createPlaceIndex } from '../geometry/placeIndex';
 import { getItem } from '../math/getItem';
 import { getPrefixSums } from '../math/prefixSums';
 import type { LegModel } from '../planning/legModel';
@@ -30,32 +30,25 @@ export function locateCandidates(
   vehicle: ParsedPlanRequest['vehicle']
 ): Candidate[] {
   const legStartsM = getPrefixSums(legs.map((leg) => leg.distanceM));
-  const candidates: Candidate[] = [];
+  const chargerIndex = createPlaceIndex(chargers);
 
-  legs.forEach((leg, legIndex) => {
-    const pathIndex = createPathIndex(leg.path);
-    const flatMeter = {
-      distanceM: 1,
-      climbM: 0,
-      descentM: 0,
-      tempC: leg.weather.tempC,
-      headwindKmh: 0,
-    };
-    const detourWhPerM = estimateLegEnergyWh(vehicle, flatMeter);
-
-    for (const charger of chargers) {
-      const position = pathIndex.findNearestPosition(charger, CHARGER_SEARCH_RADIUS_M);
-      if (position === null) continue;
-      const detourM = DETOUR_FACTOR * position.offsetM;
-      candidates.push({
-        charger,
+  const candidates = legs.flatMap((leg, legIndex) =>
+    chargerIndex
+      .findNearPath(leg.path, CHARGER_SEARCH_RADIUS_M)
+      .map(({ place, distanceM, offsetM }) => ({
+        charger: place,
         legIndex,
-        routeDistanceM: getItem(legStartsM, legIndex) + position.distanceM,
-        legEnergyWh: leg.estimateUpTo(position.distanceM).energyWh,
-        detourM,
-        detourEnergyWh: detourM * detourWhPerM,
-      });
-    }
-  });
+        routeDistanceM: getItem(legStartsM, legIndex) + distanceM,
+        legEnergyWh: leg.estimateUpTo(distanceM).energyWh,
+        detourM: DETOUR_FACTOR * offsetM,
+        detourEnergyWh: estimateLegEnergyWh(vehicle, {
+          distanceM: DETOUR_FACTOR * offsetM,
+          climbM: 0,
+          descentM: 0,
+          tempC: leg.weather.tempC,
+          headwindKmh: 0,
+        }),
+      }))
+  );
   return candidates.sort((first, second) => first.routeDistanceM - second.routeDistanceM);
 }

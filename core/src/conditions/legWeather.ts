@@ -1,9 +1,9 @@
-import CheapRuler from 'cheap-ruler';
 import { minBy } from 'es-toolkit/array';
 import { meanBy, range, sumBy } from 'es-toolkit/math';
 
 import type { Weather } from '../api/planning';
 import { getDistanceM } from '../geometry/distance';
+import { convertToRulerPoint, createRuler } from '../geometry/ruler';
 import { roundToTenth } from '../math/roundToTenth';
 import type { DecodedLeg } from '../planning/decodedRoute';
 import type { Coordinate } from '../schemas/place';
@@ -39,9 +39,10 @@ export function getWeatherIntervals({ path, distanceM }: DecodedLeg): WeatherInt
  * Returns the sum of headwind × length over the interval's segments, in km/h × m. In a constant
  * wind, that sum equals the value for the straight line from `start` to `end`.
  */
-function integrateHeadwind({ start, end, windKmh, windDirDeg }: WeatherInterval & Weather): number {
-  const ruler = new CheapRuler((start.lat + end.lat) / 2);
-  const bearingDeg = ruler.bearing([start.lng, start.lat], [end.lng, end.lat]);
+function integrateHeadwind(interval: WeatherInterval & Weather): number {
+  const { start, center, end, windKmh, windDirDeg } = interval;
+  const ruler = createRuler([center]);
+  const bearingDeg = ruler.bearing(convertToRulerPoint(start), convertToRulerPoint(end));
   const angleRad = ((windDirDeg - bearingDeg) * Math.PI) / 180;
   return windKmh * Math.cos(angleRad) * getDistanceM(start, end);
 }

@@ -38,12 +38,17 @@ export function getLoggableLegCount({ legs }: Pick<RouteOption, 'legs'>): number
   return countLegsToNextCharge(legs);
 }
 
-/** Returns null when no valid `consumptionWhKm` makes `legs` use `usedPct`. */
-function solveConsumptionWhKm(vehicle: Vehicle, legs: Leg[], usedPct: number): number | null {
+/** Returns null when no valid `consumptionWhKm` makes `vehicle` use `usedPct` on the ride. */
+function solveConsumptionWhKm(
+  { vehicle, plannedVehicle = vehicle, route, legIndex }: LoggedRide,
+  usedPct: number
+): number | null {
+  const legs = route.legs.slice(0, legIndex + 1);
+
   function estimateUsedPct(consumptionWhKm: number): number {
-    const scale = consumptionWhKm / vehicle.consumptionWhKm;
+    const scale = consumptionWhKm / plannedVehicle.consumptionWhKm;
     const energyWh = sumBy(legs, (leg) =>
-      addElevationEnergyWh(scale * getFlatEnergyWh(vehicle.massKg, leg), vehicle.massKg, leg)
+      addElevationEnergyWh(scale * getFlatEnergyWh(plannedVehicle.massKg, leg), vehicle.massKg, leg)
     );
     return convertEnergyToPct(energyWh, vehicle);
   }
@@ -65,14 +70,8 @@ function scaleHighwayConsumptionWhKm(vehicle: Vehicle, scale: number): number | 
 }
 
 /** Returns figures halfway between the vehicle's own and those that the ride implies. */
-export function calibrateVehicle({
-  vehicle,
-  plannedVehicle = vehicle,
-  route,
-  startChargePct,
-  legIndex,
-  actualArrivalPct,
-}: LoggedRide): CalibrationResult {
+export function calibrateVehicle(ride: LoggedRide): CalibrationResult {
+  const { vehicle, route, startChargePct, legIndex, actualArrivalPct } = ride;
   const legCount = getLoggableLegCount(route);
   if (legIndex >= legCount) {
     throw new RangeError(`legIndex must be below ${legCount}, received ${legIndex}`);
@@ -81,8 +80,7 @@ export function calibrateVehicle({
   const usedPct = roundToTenth(startChargePct - actualArrivalPct);
   if (usedPct < MIN_CALIBRATION_USAGE_PCT) return { status: 'declined', reason: 'usageTooLow' };
 
-  const riddenLegs = route.legs.slice(0, legIndex + 1);
-  const measuredConsumptionWhKm = solveConsumptionWhKm(plannedVehicle, riddenLegs, usedPct);
+  const measuredConsumptionWhKm = solveConsumptionWhKm(ride, usedPct);
   if (measuredConsumptionWhKm === null) return { status: 'declined', reason: 'outOfRange' };
 
   const consumptionWhKm = roundToTenth((vehicle.consumptionWhKm + measuredConsumptionWhKm) / 2);

@@ -51,7 +51,7 @@ export function createEquivalentDistance(
   return (distanceM) => {
     const index = findFractionalIndex(boundariesM, distanceM);
     const adjustmentM = interpolateItems(adjustmentsM, index, (valueM) => valueM);
-    // The router rounds each section, so a ferry can be slightly longer than its leg.
+    // On a ferry, floating-point error can make the sum slightly negative.
     return Math.max(0, distanceM + adjustmentM);
   };
 }

@@ -8,10 +8,13 @@ import { decodePolyline } from './polyline';
 /** A decoded polyline, addressed by the router's distance from its start. */
 export interface RoutePath {
   coordinates: Coordinate[];
-  /** The length of the polyline itself, which differs slightly from the router's distance. */
+  distanceM: number;
+  /** The length of the polyline itself, which differs slightly from `distanceM`. */
   lengthM: number;
   getCoordinateAt: (distanceM: number) => Coordinate;
-  /** `vertexIndex` may be fractional. */
+  /** Returns a fractional index into `coordinates`. */
+  findVertexIndex: (distanceM: number) => number;
+  /** The inverse of `findVertexIndex`. */
   getDistanceAtVertexM: (vertexIndex: number) => number;
   sliceBetween: (startM: number, endM: number) => Coordinate[];
 }
@@ -52,5 +55,13 @@ export function createRoutePath(route: { polyline: string; distanceM: number }):
     return [getCoordinateAt(startM), ...innerVertices, getCoordinateAt(endM)];
   }
 
-  return { coordinates, lengthM, getCoordinateAt, getDistanceAtVertexM, sliceBetween };
+  return {
+    coordinates,
+    distanceM: route.distanceM,
+    lengthM,
+    getCoordinateAt,
+    findVertexIndex,
+    getDistanceAtVertexM,
+    sliceBetween,
+  };
 }

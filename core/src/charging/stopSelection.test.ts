@@ -1,0 +1,221 @@
+import { getChargerIds, planWithChargers } from '../../../test/factories/roadPlan';
+import { createRoadCharger } from '../../../test/factories/straightRoad';
+
+function createChargers(...positionsKm) {
+  return positionsKm.map((km) => createRoadCharger(km));
+}
+
+describe('stop selection', () => {
+  it('adds no stop to a route that keeps the reserve', async () => {
+    const route = await planWithChargers([0, 34], createChargers(20));
+
+    expect([route.chargingStatus, getChargerIds(route)]).toEqual(['notNeeded', []]);
+  });
+
+  it('inserts a charging waypoint with a target of 80 %', async () => {
+    const route = await planWithChargers([0, 50], createChargers(30));
+
+    expect(route).toMatchObject({
+      status: 'ok',
+      chargingStatus: 'added',
+      waypoints: [
+        { order: 0, kind: 'origin' },
+        {
+          order: 1,
+          kind: 'charge',
+          label: 'Charger at km 30',
+          chargeTargetPct: 80,
+          connectors: ['household'],
+        },
+        { order: 2, kind: 'stop' },
+      ],
+    });
+  });
+
+  it('takes the farthest charger that is reached at or above the reserve', async () => {
+    const route = await planWithChargers([0, 50], createChargers(35, 20, 34, 30));
+
+    expect(getChargerIds(route)).toEqual(['node-34']);
+  });
+
+  it.each([
+    [0.4, 'node-30'],
+    [0.6, 'node-28'],
+  ])(
+    'subtracts 4 × an offset of %d km from the progress, and takes %s',
+    async (offsetKm, expectedId) => {
+      const route = await planWithChargers(
+        [0, 50],
+        [createRoadCharger(28), createRoadCharger(30, { offsetKm })]
+      );
+
+      expect(getChargerIds(route)).toEqual([expectedId]);
+    }
+  );
+
+  it('counts 2 × the offset before a charger', async () => {
+    const route = await planWithChargers(
+      [0, 50],
+      [createRoadCharger(25), createRoadCharger(33, { offsetKm: 0.6 })]
+    );
+
+    expect(getChargerIds(route)).toEqual(['node-25']);
+  });
+
+  it('counts 2 × the offset after a charger', async () => {
+    const route = await planWithChargers(
+      [0, 55],
+      [createRoadCharger(30, { offsetKm: 1 }), createRoadCharger(45)]
+    );
+
+    expect(getChargerIds(route)).toEqual(['node-30', 'node-45']);
+  });
+
+  it('uses a charger on an earlier leg', async () => {
+    const route = await planWithChargers([0, 25, 45], createChargers(22));
+
+    expect(route.waypoints.map((waypoint) => waypoint.kind)).toEqual([
+      'origin',
+      'charge',
+      'stop',
+      'stop',
+    ]);
+  });
+
+  it('uses a charger at the position of a stop', async () => {
+    const route = await planWithChargers([0, 30, 50], createChargers(30));
+
+    expect([route.status, getChargerIds(route)]).toEqual(['ok', ['node-30']]);
+  });
+
+  it('never stops where the battery is at 80 % or more', async () => {
+    expect(getChargerIds(await planWithChargers([0, 50], createChargers(4, 8)))).toEqual([]);
+  });
+
+  it('gives each visit to the same charger its own waypoint id', async () => {
+    const route = await planWithChargers([0, 37, 0], createChargers(25));
+
+    expect(route.waypoints.map((waypoint) => waypoint.id)).toEqual([
+      'waypoint-0',
+      'charge-0-node-25',
+      'waypoint-1',
+      'charge-1-node-25',
+      'waypoint-2',
+    ]);
+  });
+
+  it.each([
+    [155, 'added'],
+    [180, 'stopLimitExceeded'],
+  ])('uses five stops for %d km and reports %s', async (distanceKm, chargingStatus) => {
+    const route = await planWithChargers(
+      [0, distanceKm],
+      createChargers(30, 55, 80, 105, 130, 154)
+    );
+
+    expect([route.chargingStatus, getChargerIds(route).length]).toEqual([chargingStatus, 5]);
+  });
+});
+
+describe('charge targets of the rider', () => {
+  it('make a charging stop unnecessary', async () => {
+    const route = await planWithChargers(
+      [0, { km: 30, chargeTargetPct: 100 }, 60],
+      createChargers(33)
+    );
+
+    expect(route.chargingStatus).toBe('notNeeded');
+  });
+
+  it('extend the range to the next charger', async () => {
+    const route = await planWithChargers(
+      [0, { km: 30, chargeTargetPct: 100 }, 85],
+      createChargers(33, 62)
+    );
+
+    expect(getChargerIds(route)).toEqual(['node-62']);
+  });
+
+  it('rule out an earlier stop that would add nothing', async () => {
+    const route = await planWithChargers(
+      [0, { km: 30, chargeTargetPct: 100 }, 85],
+      createChargers(20)
+    );
+
+    expect(getChargerIds(route)).toEqual([]);
+  });
+
+  it('allow a stop after a breach that no charger can prevent', async () => {
+    const route = await planWithChargers(
+      [0, { km: 36, chargeTargetPct: 100 }, 74],
+      createChargers(60)
+    );
+
+    expect([route.chargingStatus, getChargerIds(route)]).toEqual(['notFound', ['node-60']]);
+  });
+});
+
+describe('without a charger before the reserve point', () => {
+  it('reports notFound and stays flagged', async () => {
+    expect(await planWithChargers([0, 50], [])).toMatchObject({
+      status: 'unreachable',
+      chargingStatus: 'notFound',
+    });
+  });
+
+  it('ignores a charger more than 2 km from the route', async () => {
+    const route = await planWithChargers([0, 40], [createRoadCharger(25, { offsetKm: 2.1 })]);
+
+    expect(route.chargingStatus).toBe('notFound');
+  });
+
+  it('keeps the stops found so far', async () => {
+    const route = await planWithChargers([0, 100], createChargers(30));
+
+    expect([route.chargingStatus, getChargerIds(route)]).toEqual(['notFound', ['node-30']]);
+  });
+
+  it('does not stop twice at one site', async () => {
+    const chargers = [createRoadCharger(30), createRoadCharger(30.14, { offsetKm: 0.04 })];
+
+    expect(getChargerIds(await planWithChargers([0, 100], chargers))).toEqual(['node-30']);
+  });
+
+  it('takes the first charger above 0 % if the route is otherwise unreachable', async () => {
+    const route = await planWithChargers([0, 50], createChargers(38, 36));
+
+    expect([route.status, route.chargingStatus, getChargerIds(route)]).toEqual([
+      'belowReserve',
+      'added',
+      ['node-36'],
+    ]);
+  });
+
+  it('takes no charger below the reserve if the destination is reachable', async () => {
+    const route = await planWithChargers([0, 39], createChargers(36));
+
+    expect([route.chargingStatus, getChargerIds(route)]).toEqual(['notFound', []]);
+  });
+
+  it('takes no charger that is reached with 0 %', async () => {
+    expect(getChargerIds(await planWithChargers([0, 50], createChargers(40)))).toEqual([]);
+  });
+});
+
+describe('excluded chargers', () => {
+  it('exclude every station of the same site', async () => {
+    const chargers = createChargers(29.7, 29.95, 30, 30.05);
+
+    const route = await planWithChargers([0, 50], chargers, { excludedChargerIds: ['node-30.05'] });
+
+    expect(getChargerIds(route)).toEqual(['node-29.7']);
+  });
+
+  it('give notFound when no other charger remains', async () => {
+    const route = await planWithChargers([0, 50], createChargers(30), {
+      excludedChargerIds: ['node-30'],
+    });
+
+    expect(route.chargingStatus).toBe('notFound');
+  });
+});
