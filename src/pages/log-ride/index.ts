@@ -1,1 +1,1 @@
-export const LogRidePage = (): null => null;
+export { LogRidePage } from './ui/LogRidePage';

@@ -1,1 +1,1 @@
-export const SavedTripsPage = (): null => null;
+export { SavedTripsPage } from './ui/SavedTripsPage';

@@ -1,1 +1,1 @@
-export const TripDetailPage = (): null => null;
+export { TripDetailPage } from './ui/TripDetailPage';

@@ -33,3 +33,6 @@ export { OptionRow } from './rows/OptionRow';
 export { RowContent } from './rows/RowContent';
 export { SwitchRow } from './rows/SwitchRow';
 export { IconLabel } from './content/IconLabel';
+export { DiscardChangesGuard } from './overlays/DiscardChangesGuard';
+export { useConfirmedWrite } from './feedback/useConfirmedWrite';
+export { WriteFailureBanner } from './feedback/WriteFailureBanner';

@@ -3,10 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteTrip } from '@/entities/trip';
-import { Dialog } from '@/shared/ui';
-
-import { useTripWrite } from '../model/useTripWrite';
-import { WriteFailureBanner } from './WriteFailureBanner';
+import { Dialog, useConfirmedWrite, WriteFailureBanner } from '@/shared/ui';
 
 interface DeleteTripDialogProps {
   /** A snapshot: the trip leaves the store before the deletion is persisted. */
@@ -22,8 +19,8 @@ export function DeleteTripDialog({
   onDeleted,
 }: DeleteTripDialogProps): ReactElement {
   const { t } = useTranslation();
-  const write = useTripWrite({
-    writeTrip: deleteTrip,
+  const write = useConfirmedWrite({
+    writeChange: deleteTrip,
     successMessage: t('tripActions.delete.deleted'),
     onSuccess: onDeleted,
   });

@@ -5,10 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type FieldError, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog, TextField } from '@/shared/ui';
-
-import { useTripWrite } from '../model/useTripWrite';
-import { WriteFailureBanner } from './WriteFailureBanner';
+import { Dialog, TextField, useConfirmedWrite, WriteFailureBanner } from '@/shared/ui';
 
 const resolver = zodResolver(tripPlanSchema.pick({ name: true }));
 
@@ -44,7 +41,7 @@ export function TripNameDialog({
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'name' });
-  const write = useTripWrite({ writeTrip, successMessage, onSuccess: onClose });
+  const write = useConfirmedWrite({ writeChange: writeTrip, successMessage, onSuccess: onClose });
   const submitName = handleSubmit(({ name }) => write.startWrite(name));
 
   return (

@@ -1,4 +1,37 @@
 import type { Translation } from '../../translation';
 import type { tripDetail as source } from '../en/tripDetail';
 
-export const tripDetail: Translation<typeof source> = {};
+export const tripDetail: Translation<typeof source> = {
+  title: 'Tourdetails',
+  totalTime: 'Gesamtzeit',
+  saveChanges: 'Änderungen speichern',
+  leave: 'Abfahrt {{time}}',
+  arrive: 'Ankunft {{time}}',
+  dayAndTime: '{{day}}, {{time}}',
+  waypoints: {
+    origin: 'Start: {{place}}, Akku {{charge}}',
+    stop: 'Stopp {{number}}: {{place}}, Akku {{charge}}',
+    charge: 'Ladestopp: {{place}}, Akku {{charge}}',
+  },
+  legLabel:
+    '{{distance}} in {{duration}}, mit {{energy}} Verbrauch und {{climb}} Anstieg. {{weather}}',
+  charging: {
+    chargeTo: 'Auf {{target}} laden',
+    justEnough: 'Gerade genug: {{target}}',
+    notNeeded: 'Ohne Laden weiterfahren',
+    unknownPlug: 'Stecker unbekannt, bitte vorher prüfen',
+    dwell: 'Ladezeit',
+    finished: 'Fertig {{time}}',
+    chargeHere: 'Hier laden',
+    changeTarget: 'Ändern oder entfernen',
+    useAnother: 'Andere Ladestation',
+    useAnotherOffline: 'Andere Ladestation nur online',
+  },
+  keepRoute: 'Diese Route behalten',
+  disclaimer:
+    'Schätzungen sind Richtwerte: Tempo, Temperatur, Wind, Steigung, Fahrstil, Last, Verkehr und Akkuzustand zählen. Prüfe vor der Fahrt Reichweite, Zufahrten und Ladeoptionen.',
+  export: {
+    action: 'Route exportieren',
+    failed: 'Die Route ließ sich nicht exportieren. Versuch es noch einmal.',
+  },
+};

@@ -1,4 +1,19 @@
 import type { Translation } from '../../translation';
 import type { savedTrips as source } from '../en/savedTrips';
 
-export const savedTrips: Translation<typeof source> = {};
+export const savedTrips: Translation<typeof source> = {
+  oneWay: '{{origin}} → {{destination}}',
+  roundTrip: '{{origin}} → {{destination}} e ritorno',
+  arrives: 'Arrivi con {{charge}}',
+  dropsTo: 'Scende a {{charge}}',
+  outdated: 'Da aggiornare',
+  vehicleDeleted: 'Serve un altro veicolo',
+  notPlanned: 'Da pianificare',
+  actions: 'Azioni per {{name}}',
+  empty: {
+    title: 'Nessun viaggio salvato',
+    message:
+      'Salva un percorso che ti piace: ritroverai qui tappe e stime della batteria, anche senza connessione.',
+    action: 'Pianifica un viaggio',
+  },
+};

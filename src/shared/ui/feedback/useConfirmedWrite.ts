@@ -1,27 +1,28 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { showToast } from '@/shared/ui';
+import { showToast } from './toastStore';
 
-interface TripWriteOptions<Input> {
+interface ConfirmedWriteOptions<Input> {
   /** Resolves to false when the change could not be persisted. */
-  writeTrip: (input: Input) => Promise<boolean>;
+  writeChange: (input: Input) => Promise<boolean>;
   successMessage: string;
   onSuccess: () => void;
 }
 
-interface TripWrite<Input> {
+interface ConfirmedWrite<Input> {
   startWrite: (input: Input) => void;
   isPending: boolean;
   hasFailed: boolean;
 }
 
-export function useTripWrite<Input>({
-  writeTrip,
+/** Shows `successMessage` and calls `onSuccess` only after the change is persisted. */
+export function useConfirmedWrite<Input>({
+  writeChange,
   successMessage,
   onSuccess,
-}: TripWriteOptions<Input>): TripWrite<Input> {
+}: ConfirmedWriteOptions<Input>): ConfirmedWrite<Input> {
   const { mutate, isPending, data } = useMutation({
-    mutationFn: (input: Input) => writeTrip(input),
+    mutationFn: (input: Input) => writeChange(input),
     onSuccess(isPersisted) {
       if (!isPersisted) return;
       showToast(successMessage);
