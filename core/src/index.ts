@@ -34,6 +34,7 @@ export {
   getLoggableLegCount,
   MIN_CALIBRATION_USAGE_PCT,
 } from './energy/calibration';
+export { HIGHWAY_SPEED_KMH, MAX_BASE_CONSUMPTION_SPEED_KMH } from './energy/equivalentDistance';
 export { estimateLegEnergyWh } from './energy/legEnergy';
 export { getTypicalRangeM } from './energy/typicalRange';
 export { getDistanceM } from './geometry/distance';

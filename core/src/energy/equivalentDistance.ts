@@ -8,8 +8,8 @@ import {
 import { getPrefixSums } from '../math/prefixSums';
 import { type Vehicle, VEHICLE_RANGES } from '../schemas/vehicle';
 
-const MAX_BASE_CONSUMPTION_SPEED_KMH = 70;
-const HIGHWAY_SPEED_KMH = 110;
+export const MAX_BASE_CONSUMPTION_SPEED_KMH = 70;
+export const HIGHWAY_SPEED_KMH = 110;
 
 type ConsumptionFigures = Pick<
   Vehicle,

@@ -15,6 +15,12 @@ export const MAX_EXCLUDED_CHARGER_COUNT = 100;
 
 export const reservePctSchema = createRangeSchema(RESERVE_RANGE_PCT).int();
 
+const routeIndexSchema = createRangeSchema({ min: 0, max: MAX_ROUTE_COUNT - 1 }).int();
+
+const chargingStopTargetSchema = waypointSchema
+  .pick({ id: true, chargeTargetPct: true })
+  .extend({ routeIndex: routeIndexSchema });
+
 export const tripInputsSchema = z.object({
   /** The origin and the rider's stops. Charging stops belong to each `RouteOption`. */
   waypoints: z
@@ -28,16 +34,18 @@ export const tripInputsSchema = z.object({
   /** Null means the time of planning. */
   departureAt: timestampSchema.nullable().default(null),
   excludedChargerIds: z.array(chargerIdSchema).max(MAX_EXCLUDED_CHARGER_COUNT).default([]),
+  /** The targets that the rider chose at charging stops. `planTrip` does not apply them. */
+  chargingStopTargets: z
+    .array(chargingStopTargetSchema)
+    .max(MAX_ROUTE_COUNT * (MAX_STOP_COUNT + MAX_CHARGING_STOP_COUNT))
+    .default([]),
 });
 
 export const tripPlanSchema = tripInputsSchema.extend({
   id: recordIdSchema,
   name: z.string().trim().min(1).max(MAX_TRIP_NAME_LENGTH),
   vehicleId: recordIdSchema,
-  selectedRouteIndex: z
-    .int()
-    .min(0)
-    .max(MAX_ROUTE_COUNT - 1),
+  selectedRouteIndex: routeIndexSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   deleted: z.literal(false),
