@@ -1,0 +1,19 @@
+import Constants from 'expo-constants';
+import { connectAuthEmulator } from 'firebase/auth';
+
+import { registerApp } from '@/app';
+import { createFirebaseAuth, createNativeDependencies } from '@/app/adapters';
+
+import { FIREBASE_OPTIONS, getApiEmulatorUrl, getAuthEmulatorUrl } from '../emulators/addresses';
+import { consoleCrashReporter as crashReporter } from '../preview/standIns';
+
+const metroAddress = Constants.expoConfig?.hostUri;
+if (!metroAddress) throw new Error('expoConfig.hostUri is not set: load this entry from Metro');
+const emulatorHost = new URL(`http://${metroAddress}`).hostname;
+
+const firebaseAuth = createFirebaseAuth(FIREBASE_OPTIONS, crashReporter);
+connectAuthEmulator(firebaseAuth, getAuthEmulatorUrl(emulatorHost), { disableWarnings: true });
+
+registerApp(
+  createNativeDependencies({ apiUrl: getApiEmulatorUrl(emulatorHost), firebaseAuth, crashReporter })
+);
