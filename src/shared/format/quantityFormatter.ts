@@ -12,6 +12,8 @@ export interface Quantity {
 type FractionDigits = 0 | 1 | 2;
 
 export interface QuantityFormatter {
+  /** Has no group separator, so that `parseDecimal` reads it back. */
+  formatDecimal: (value: number) => string;
   formatDistance: (distanceM: number, fractionDigits?: FractionDigits) => Quantity;
   formatElevation: (elevationM: number) => Quantity;
   formatSpeed: (speedKmh: number) => Quantity;
@@ -26,11 +28,11 @@ export interface QuantityFormatter {
 export function createQuantityFormatter(locale: string, units: UnitSystem): QuantityFormatter {
   const { distance, elevation, speed, consumption } = DISPLAY_UNITS[units];
   const numberFormats = {
-    0: createNumberFormat(locale, 0, 0),
-    1: createNumberFormat(locale, 1, 1),
-    2: createNumberFormat(locale, 2, 2),
+    0: createNumberFormat(locale, 0),
+    1: createNumberFormat(locale, 1),
+    2: createNumberFormat(locale, 2),
   };
-  const powerFormat = createNumberFormat(locale, 0, 2);
+  const decimalFormat = new Intl.NumberFormat(locale, { useGrouping: false });
 
   function formatValue(value: number, unit: string, fractionDigits: FractionDigits): Quantity {
     // `|| 0` replaces -0, which Intl prints with its sign.
@@ -47,6 +49,7 @@ export function createQuantityFormatter(locale: string, units: UnitSystem): Quan
   }
 
   return {
+    formatDecimal: (value) => decimalFormat.format(value),
     formatDistance: (distanceM, fractionDigits = 1) =>
       formatInUnit(distanceM, distance, fractionDigits),
     formatElevation: (elevationM) => formatInUnit(elevationM, elevation, 0),
@@ -57,17 +60,16 @@ export function createQuantityFormatter(locale: string, units: UnitSystem): Quan
       units === 'metric' ? formatValue(tempC, '°C', 0) : formatValue(tempC * 1.8 + 32, '°F', 0),
     formatEnergy: (energyWh) => formatValue(energyWh / 1000, 'kWh', 2),
     formatCapacity: (capacityKwh) => formatValue(capacityKwh, 'kWh', 1),
-    formatPower: (powerKw) => createQuantity(powerFormat.format(powerKw), 'kW'),
+    formatPower: (powerKw) => createQuantity(decimalFormat.format(powerKw), 'kW'),
     formatPercent: (pct, fractionDigits = 0) => formatValue(pct, '%', fractionDigits),
   };
 }
 
-function createNumberFormat(
-  locale: string,
-  minimumFractionDigits: number,
-  maximumFractionDigits: number
-): Intl.NumberFormat {
-  return new Intl.NumberFormat(locale, { minimumFractionDigits, maximumFractionDigits });
+function createNumberFormat(locale: string, fractionDigits: FractionDigits): Intl.NumberFormat {
+  return new Intl.NumberFormat(locale, {
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  });
 }
 
 function createQuantity(value: string, unit: string): Quantity {
