@@ -1,6 +1,7 @@
 import type { Weather, WeatherRequest } from '@arrivolt/core';
 import { z } from 'zod';
 
+import { splitIntoChunks } from '../chunks';
 import { formatDegrees } from '../degrees';
 import type { WeatherProvider } from '../providers';
 import { createUpstreamClient, parseUpstreamResponse } from '../upstream';
@@ -72,9 +73,7 @@ export function createOpenMeteoProvider(baseUrl: string): WeatherProvider {
 
   return {
     async fetchWeather({ points }) {
-      const batches = Array.from({ length: Math.ceil(points.length / BATCH_SIZE) }, (_, index) =>
-        points.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE)
-      );
+      const batches = splitIntoChunks(points, BATCH_SIZE);
       const weatherByBatch = await Promise.all(batches.map(fetchBatch));
       return weatherByBatch.flat();
     },

@@ -80,6 +80,17 @@ it.each([
   await expect(fetchChargers({ status: 200, body })).rejects.toMatchObject({ code });
 });
 
+it('accepts a long zigzag line without overflowing the stack', async () => {
+  const zigzag = Array.from({ length: 20_000 }, (_, index) => ({
+    lat: 40 + index * 0.00005,
+    lng: 10 + (index % 2) * 0.001,
+  }));
+
+  const { chargers } = await fetchChargers(createReply(), encodePolyline(zigzag));
+
+  expect(chargers).toEqual([]);
+});
+
 it('rejects a polyline whose coordinates are out of range', async () => {
   const result = fetchChargers(createReply(), encodePolyline([{ lat: 494.49, lng: 86.73 }]));
 

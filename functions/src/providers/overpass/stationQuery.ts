@@ -9,12 +9,15 @@ import {
 import CheapRuler from 'cheap-ruler';
 import { z } from 'zod';
 
+import { splitIntoChunks } from '../chunks';
 import { formatDegrees } from '../degrees';
 
 /** Below UPSTREAM_TIMEOUT_MS, so that Overpass stops a query that nobody waits for. */
 const QUERY_TIMEOUT_S = 10;
 /** Shortens the query, and moves the edge of the search area by no more than this. */
 const PATH_TOLERANCE_M = 25;
+/** Simplification recurses, and takes quadratic time on a zigzag line. */
+const PATH_CHUNK_SIZE = 250;
 
 const pathSchema = z.array(coordinateSchema).min(1);
 
@@ -41,7 +44,9 @@ function getPaddedBounds(path: Coordinate[], paddingM: number): number[] {
 
 /** Interpolates only numbers. Filtering by bounding box first halves the cost of a long route. */
 export function createStationQuery({ polyline, withinM }: ChargersRequest): string {
-  const path = simplifyPath(parsePath(polyline), PATH_TOLERANCE_M);
+  const path = splitIntoChunks(parsePath(polyline), PATH_CHUNK_SIZE).flatMap((chunk) =>
+    simplifyPath(chunk, PATH_TOLERANCE_M)
+  );
   const bounds = getPaddedBounds(path, withinM).map(formatDegrees);
   const line = path.flatMap(({ lat, lng }) => [lat, lng]).map(formatDegrees);
 
