@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { writeFile } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -52,5 +52,13 @@ export async function buildTiles(options: TileOptions): Promise<string> {
   const configPath = path.join(options.outputDirectory, 'valhalla.json');
   await writeFile(configPath, JSON.stringify(await createConfig(options)));
   await runValhallaTool(['build_tiles', '--config', configPath, options.extractPath]);
+
+  // The package's command exits with code 0 when the tool crashes.
+  const fileNames = await readdir(options.outputDirectory, { recursive: true });
+  if (!fileNames.some((fileName) => fileName.endsWith('.gph'))) {
+    throw new Error(
+      `Valhalla built no tiles: ${options.extractPath} must be an OSM PBF file with roads`
+    );
+  }
   return configPath;
 }
