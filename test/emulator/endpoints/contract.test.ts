@@ -1,5 +1,5 @@
 import { postJson, postText } from '../support/requests';
-import { createAnonymousUser } from '../support/users';
+import { createAccountUser, createAnonymousUser } from '../support/users';
 import { LAZISE, REQUEST_BODIES, VERONA, WEATHER_POINT } from './requestBodies';
 
 let guest;
@@ -52,6 +52,18 @@ describe.each([
 
     expect(response).toEqual(createInvalidResponse(`body.${field}`));
   });
+});
+
+it('/sync answers 400 to more than 200 records', async () => {
+  const records = Array(201).fill({ collection: 'vehicles', record: {} });
+
+  const response = await postJson(
+    '/sync',
+    { lastSyncAt: null, records },
+    await createAccountUser()
+  );
+
+  expect(response).toEqual(createInvalidResponse('body.records'));
 });
 
 it('answers 400 to a body over 5 MB', async () => {

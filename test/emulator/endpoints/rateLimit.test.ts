@@ -1,4 +1,4 @@
-import { postJson } from '../support/requests';
+import { postJson, postText } from '../support/requests';
 import { startInProcessApi } from './inProcessApi';
 
 /** Reads the token as the uid. 600 calls to the Auth emulator could outlast the 60 s window. */
@@ -24,6 +24,12 @@ it('answers the next request of that user with 429', async () => {
   const response = await searchAs('looping-user');
 
   expect(response).toMatchObject({ status: 429, body: { error: { code: 'rateLimited' } } });
+});
+
+it('tells that user how many seconds to wait', async () => {
+  const response = await postText('/geocode', '{}', { apiUrl, idToken: 'looping-user' });
+
+  expect(response.headers.get('Retry-After')).toMatch(/^\d{1,2}$/);
 });
 
 it('still answers another user at the same address', async () => {
