@@ -17,4 +17,5 @@ export {
   useVehicles,
   vehicleCollection,
 } from './model/vehicleStore';
+export { ScooterShape } from './ui/ScooterShape';
 export { VEHICLE_ICONS, VehicleIcon } from './ui/VehicleIcon';

@@ -1,2 +1,2 @@
-export const DataSourcesPage = (): null => null;
-export const EstimateGuidePage = (): null => null;
+export { DataSourcesPage } from './ui/DataSourcesPage';
+export { EstimateGuidePage } from './ui/EstimateGuidePage';

@@ -1,1 +1,1 @@
-export const OnboardingPage = (): null => null;
+export { OnboardingPage } from './ui/OnboardingPage';

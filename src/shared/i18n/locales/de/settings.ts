@@ -1,4 +1,17 @@
 import type { Translation } from '../../translation';
 import type { settings as source } from '../en/settings';
 
-export const settings: Translation<typeof source> = {};
+export const settings: Translation<typeof source> = {
+  account: 'Konto',
+  accountHint: 'Optional: anmelden und synchronisieren.',
+  general: 'Allgemein',
+  language: 'Sprache',
+  units: 'Einheiten',
+  unitSystems: {
+    metric: 'Metrisch',
+    imperial: 'Imperial',
+  },
+  newTrips: 'Neue Touren',
+  defaultReserve: 'Standardreserve',
+  about: 'Über die App',
+};

@@ -1,1 +1,14 @@
-export const settings = {} as const;
+export const settings = {
+  account: 'Account',
+  accountHint: 'Sign in to sync. It’s optional.',
+  general: 'General',
+  language: 'Language',
+  units: 'Units',
+  unitSystems: {
+    metric: 'Metric',
+    imperial: 'Imperial',
+  },
+  newTrips: 'New trips',
+  defaultReserve: 'Default reserve',
+  about: 'About',
+} as const;

@@ -1,4 +1,24 @@
 import type { Translation } from '../../translation';
 import type { onboarding as source } from '../en/onboarding';
 
-export const onboarding: Translation<typeof source> = {};
+export const onboarding: Translation<typeof source> = {
+  tagline: 'Planifica tu ruta\ny tu carga.',
+  progress: 'Paso {{step}} de {{total}}',
+  continue: 'Continuar',
+  language: {
+    title: 'Elige tu idioma',
+    message: 'Puedes cambiarlo luego en Ajustes.',
+  },
+  units: {
+    title: 'Elige tus unidades',
+    message: 'Elige las que muestra tu velocímetro.',
+  },
+  location: {
+    title: 'Sal desde donde estés',
+    message: 'Es opcional. También puedes buscar el origen.',
+    origin: 'Sin escribir tu punto de partida',
+    foreground: 'Solo con la app abierta',
+    allow: 'Usar mi ubicación',
+    skip: 'Ahora no',
+  },
+};

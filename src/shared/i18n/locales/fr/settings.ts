@@ -1,4 +1,17 @@
 import type { Translation } from '../../translation';
 import type { settings as source } from '../en/settings';
 
-export const settings: Translation<typeof source> = {};
+export const settings: Translation<typeof source> = {
+  account: 'Compte',
+  accountHint: 'Connectez-vous pour synchroniser. C’est facultatif.',
+  general: 'Général',
+  language: 'Langue',
+  units: 'Unités',
+  unitSystems: {
+    metric: 'Métriques',
+    imperial: 'Impériales',
+  },
+  newTrips: 'Nouveaux trajets',
+  defaultReserve: 'Réserve par défaut',
+  about: 'À propos',
+};

@@ -1,4 +1,17 @@
 import type { Translation } from '../../translation';
 import type { settings as source } from '../en/settings';
 
-export const settings: Translation<typeof source> = {};
+export const settings: Translation<typeof source> = {
+  account: 'Account',
+  accountHint: 'Accedi per sincronizzare. È facoltativo.',
+  general: 'Generali',
+  language: 'Lingua',
+  units: 'Unità',
+  unitSystems: {
+    metric: 'Metriche',
+    imperial: 'Imperiali',
+  },
+  newTrips: 'Nuovi viaggi',
+  defaultReserve: 'Riserva predefinita',
+  about: 'Informazioni',
+};
