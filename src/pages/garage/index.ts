@@ -1,1 +1,1 @@
-export const GaragePage = (): null => null;
+export { GaragePage } from './ui/GaragePage';

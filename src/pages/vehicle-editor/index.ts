@@ -1,2 +1,2 @@
-export const ModelCatalogPage = (): null => null;
-export const VehicleEditorPage = (): null => null;
+export { ModelCatalogPage } from './ui/catalog/ModelCatalogPage';
+export { VehicleEditorPage } from './ui/editor/VehicleEditorPage';

@@ -1,4 +1,49 @@
 import type { Translation } from '../../translation';
 import type { vehicleEditor as source } from '../en/vehicleEditor';
 
-export const vehicleEditor: Translation<typeof source> = {};
+export const vehicleEditor: Translation<typeof source> = {
+  newTitle: 'Neues Fahrzeug',
+  editTitle: 'Fahrzeug bearbeiten',
+  type: 'Fahrzeugart',
+  model: {
+    custom: 'Eigenes Modell',
+    customHint: 'Oder aus dem Katalog wählen',
+    catalogHint: 'Typische Werte. Passe sie an dein Fahrzeug an.',
+    clear: 'Zu eigenem Modell wechseln',
+  },
+  name: 'Name',
+  namePlaceholder: 'Zum Beispiel Stadtroller',
+  capacity: 'Nettokapazität',
+  consumption: 'Verbrauch',
+  mass: 'Gesamtgewicht',
+  massHint: 'Mit dir und Gepäck',
+  motorways: {
+    title: 'Darf auf die Autobahn',
+    tooSlow: 'Erst ab {{speed}} möglich',
+    hint: 'Beachte die Regeln vor Ort',
+  },
+  highwayConsumption: 'Verbrauch bei {{speed}}',
+  highwayConsumptionHint:
+    'Optional. Ohne diesen Wert sind Schätzungen für Schnellstraßen zu optimistisch.',
+  charging: {
+    title: 'Laden',
+    anyAcPlug: 'Alle AC-Stecker',
+    plugs: 'Passende Stecker, auch per Adapter',
+    lastPlug: 'Behalte mindestens einen Stecker',
+    power: 'Ladeleistung',
+    powerHint: 'Bestimmt die Ladedauer. Sie steht auf deinem Ladegerät.',
+  },
+  errors: {
+    nameMissing: 'Gib einen Namen ein',
+    nameTooLong: 'Höchstens {{max}} Zeichen',
+    notNumber: 'Gib nur eine Zahl ein',
+    outOfRange: 'Gib {{min}}–{{max}} {{unit}} ein',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben sind noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiter bearbeiten',
+  },
+  saved: 'Fahrzeug gespeichert',
+};

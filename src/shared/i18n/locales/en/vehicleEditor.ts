@@ -1,1 +1,45 @@
-export const vehicleEditor = {} as const;
+export const vehicleEditor = {
+  newTitle: 'New vehicle',
+  editTitle: 'Edit vehicle',
+  type: 'Vehicle type',
+  model: {
+    custom: 'Custom model',
+    customHint: 'Or pick yours from the catalog',
+    catalogHint: 'Typical values. Adjust them to match your vehicle.',
+    clear: 'Switch to a custom model',
+  },
+  name: 'Name',
+  namePlaceholder: 'For example, Daily scooter',
+  capacity: 'Usable capacity',
+  consumption: 'Consumption',
+  mass: 'Total mass',
+  massHint: 'Vehicle, rider and load',
+  motorways: {
+    title: 'May use motorways',
+    tooSlow: 'Not available below {{speed}}',
+    hint: 'Check the local rules',
+  },
+  highwayConsumption: 'Consumption at {{speed}}',
+  highwayConsumptionHint: 'Optional. Without it, estimates on fast roads are too optimistic.',
+  charging: {
+    title: 'Charging',
+    anyAcPlug: 'Any AC plug',
+    plugs: 'Plugs you can use, adapters included',
+    lastPlug: 'Keep at least one plug',
+    power: 'Charger power',
+    powerHint: 'Sets how long a stop takes. See the label on your charger.',
+  },
+  errors: {
+    nameMissing: 'Enter a name',
+    nameTooLong: 'Use at most {{max}} characters',
+    notNumber: 'Enter a number only',
+    outOfRange: 'Enter {{min}}–{{max}} {{unit}}',
+  },
+  discard: {
+    title: 'Discard changes?',
+    message: 'What you entered hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  saved: 'Vehicle saved',
+} as const;

@@ -1,4 +1,49 @@
 import type { Translation } from '../../translation';
 import type { vehicleEditor as source } from '../en/vehicleEditor';
 
-export const vehicleEditor: Translation<typeof source> = {};
+export const vehicleEditor: Translation<typeof source> = {
+  newTitle: 'Nouveau véhicule',
+  editTitle: 'Modifier le véhicule',
+  type: 'Type de véhicule',
+  model: {
+    custom: 'Modèle personnalisé',
+    customHint: 'Ou choisissez le vôtre dans le catalogue',
+    catalogHint: 'Valeurs types. Adaptez-les à votre véhicule.',
+    clear: 'Passer à un modèle personnalisé',
+  },
+  name: 'Nom',
+  namePlaceholder: 'Par exemple, Mon scooter',
+  capacity: 'Capacité utile',
+  consumption: 'Consommation',
+  mass: 'Masse totale',
+  massHint: 'Véhicule, pilote et bagages',
+  motorways: {
+    title: 'Autorisé sur autoroute',
+    tooSlow: 'Indisponible en dessous de {{speed}}',
+    hint: 'Vérifiez les règles locales',
+  },
+  highwayConsumption: 'Consommation à {{speed}}',
+  highwayConsumptionHint:
+    'Facultatif. Sans cette valeur, les estimations sur voie rapide sont trop optimistes.',
+  charging: {
+    title: 'Recharge',
+    anyAcPlug: 'Toute prise AC',
+    plugs: 'Prises utilisables, adaptateurs compris',
+    lastPlug: 'Gardez au moins une prise',
+    power: 'Puissance de charge',
+    powerHint: 'Détermine la durée des arrêts. Voir l’étiquette de votre chargeur.',
+  },
+  errors: {
+    nameMissing: 'Saisissez un nom',
+    nameTooLong: '{{max}} caractères au maximum',
+    notNumber: 'Saisissez seulement un nombre',
+    outOfRange: 'Saisissez {{min}}–{{max}} {{unit}}',
+  },
+  discard: {
+    title: 'Abandonner les modifications ?',
+    message: 'Votre saisie n’a pas été enregistrée.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer',
+  },
+  saved: 'Véhicule enregistré',
+};

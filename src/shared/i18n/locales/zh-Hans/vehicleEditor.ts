@@ -1,4 +1,48 @@
 import type { Translation } from '../../translation';
 import type { vehicleEditor as source } from '../en/vehicleEditor';
 
-export const vehicleEditor: Translation<typeof source> = {};
+export const vehicleEditor: Translation<typeof source> = {
+  newTitle: '新车辆',
+  editTitle: '编辑车辆',
+  type: '车辆类型',
+  model: {
+    custom: '自定义车型',
+    customHint: '或从车型库中选择',
+    catalogHint: '以下为典型值，可按你的车辆调整。',
+    clear: '改为自定义车型',
+  },
+  name: '名称',
+  namePlaceholder: '例如：通勤小电驴',
+  capacity: '可用容量',
+  consumption: '能耗',
+  mass: '总质量',
+  massHint: '车辆、骑手和载物',
+  motorways: {
+    title: '可上高速公路',
+    tooSlow: '最高车速低于 {{speed}} 时不可用',
+    hint: '请确认当地法规',
+  },
+  highwayConsumption: '{{speed}} 时的能耗',
+  highwayConsumptionHint: '选填。不填时，快速路上的估算会偏乐观。',
+  charging: {
+    title: '充电',
+    anyAcPlug: '任意交流插头',
+    plugs: '可用插头（含转接头）',
+    lastPlug: '请至少保留一种插头',
+    power: '充电功率',
+    powerHint: '决定充电所需时间，可查看充电器上的标签。',
+  },
+  errors: {
+    nameMissing: '请输入名称',
+    nameTooLong: '最多 {{max}} 个字符',
+    notNumber: '请只输入数字',
+    outOfRange: '请输入 {{min}}–{{max}} {{unit}}',
+  },
+  discard: {
+    title: '放弃更改？',
+    message: '你输入的内容尚未保存。',
+    confirm: '放弃',
+    cancel: '继续编辑',
+  },
+  saved: '车辆已保存',
+};
