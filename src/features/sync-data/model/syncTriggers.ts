@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit/function';
 import { AppState } from 'react-native';
 
 import { appSyncClient } from './appSyncClient';
@@ -11,14 +12,11 @@ function syncPendingChanges(): void {
 
 /** Returns the function that unsubscribes, like `syncOnForeground`. */
 export function syncAfterEdits(): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const unsubscribe = appSyncClient.subscribeToRecords(() => {
-    clearTimeout(timer);
-    timer = setTimeout(syncPendingChanges, EDIT_DEBOUNCE_MS);
-  });
+  const scheduleSync = debounce(syncPendingChanges, EDIT_DEBOUNCE_MS);
+  const unsubscribe = appSyncClient.subscribeToRecords(scheduleSync);
   return () => {
     unsubscribe();
-    clearTimeout(timer);
+    scheduleSync.cancel();
   };
 }
 
