@@ -6,7 +6,7 @@ const COMMUTE = [0, { km: 20, chargeTargetPct: 80 }, 0];
 
 describe('recalculateRoute', () => {
   it('equals a new plan with the same settings', async () => {
-    const overrides = { startChargePct: 60, reservePct: 20 };
+    const overrides = { startChargePct: 75, reservePct: 20 };
     const route = await planRoadRoute(COMMUTE);
 
     const recalculatedRoute = recalculateRoute(route, createBatterySettings(overrides));
@@ -29,6 +29,17 @@ describe('recalculateRoute', () => {
       expect(recalculateRoute(route, settings).status).toBe(status);
     }
   );
+
+  it('keeps plannedStatus when it causes a breach', async () => {
+    const route = await planRoadRoute([0, 20]);
+
+    const recalculatedRoute = recalculateRoute(
+      route,
+      createBatterySettings({ startChargePct: 60 })
+    );
+
+    expect(recalculatedRoute).toMatchObject({ status: 'belowReserve', plannedStatus: 'ok' });
+  });
 
   it('stays unreachable when a charge follows an empty battery', async () => {
     const route = await planRoadRoute(COMMUTE);

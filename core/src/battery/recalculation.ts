@@ -2,7 +2,7 @@ import type { RouteOption } from '../schemas/routeOption';
 import { getRouteStatus } from './routeStatus';
 import { type BatterySettings, simulateLegs } from './stateOfCharge';
 
-/** Updates arrivals, dwells and status. `chargingStatus` still describes the original plan. */
+/** Updates arrivals, dwells and `status`, but not `plannedStatus` or `chargingStatus`. */
 export function recalculateRoute(route: RouteOption, settings: BatterySettings): RouteOption {
   const legs = simulateLegs(route.legs, settings.vehicle, settings.startChargePct);
   return { ...route, legs, status: getRouteStatus(legs, settings.reservePct) };

@@ -50,6 +50,7 @@ export function estimateRoute(
     estimateLeg(model, getItem(waypoints, index), getItem(waypoints, index + 1))
   );
   const legs = simulateLegs(legEstimates, vehicle, startChargePct);
+  const status = getRouteStatus(legs, reservePct);
 
   const option: RouteOption = {
     index: 0,
@@ -57,7 +58,8 @@ export function estimateRoute(
     distanceM: sumBy(legs, (leg) => leg.distanceM),
     durationS: sumBy(legs, (leg) => leg.durationS),
     legs,
-    status: getRouteStatus(legs, reservePct),
+    status,
+    plannedStatus: status,
     waypoints,
     batteryProfile: createBatteryProfile(legModels),
     chargingStatus: 'notNeeded',

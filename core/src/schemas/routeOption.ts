@@ -31,6 +31,8 @@ const profilePointSchema = z.object({
   energyWh: z.number(),
 });
 
+const routeStatusSchema = z.enum(['ok', 'belowReserve', 'unreachable']);
+
 export const routeOptionSchema = z.object({
   index: z.int(),
   polyline: z.string(),
@@ -39,7 +41,9 @@ export const routeOptionSchema = z.object({
   durationS: z.number(),
   /** `legs[i]` leads from `waypoints[i]` to `waypoints[i + 1]`. */
   legs: z.array(legSchema).min(1),
-  status: z.enum(['ok', 'belowReserve', 'unreachable']),
+  status: routeStatusSchema,
+  /** `status` as planned. Planning again can fix only a breach that a recalculation caused. */
+  plannedStatus: routeStatusSchema,
   waypoints: z.array(waypointSchema).min(2),
   batteryProfile: z.array(profilePointSchema),
   chargingStatus: z.enum([
