@@ -1,4 +1,4 @@
-const ESM_PACKAGES = ['cheap-ruler', 'flatbush', 'flatqueue', 'kdbush', 'p-timeout'];
+const ESM_PACKAGES = ['cheap-ruler', 'kdbush', 'p-timeout'];
 const NATIVE_PACKAGES = [
   '@?expo',
   '@?firebase',
@@ -47,7 +47,8 @@ function createNativeProject(platform, testMatch) {
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/emptyModule.ts',
       '^@/(.*)$': '<rootDir>/src/$1',
-      // Native Metro resolves this package to its source.
+      // Native Metro resolves these packages to their source.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
       '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
     },
     modulePathIgnorePatterns: ['<rootDir>/(dev/)?functions/dist/'],
