@@ -1,3 +1,4 @@
+export { getCompactFractionDigits } from './model/distancePrecision';
 export { STATUS_STYLES } from './model/statusStyles';
 export { getStopNumber, getWaypointLabel } from './model/waypointLabel';
 export { getWindText } from './model/windText';

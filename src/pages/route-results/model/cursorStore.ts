@@ -8,6 +8,10 @@ export function useCursorDistanceM(): number | null {
   return useCursorStore((state) => state.distanceM);
 }
 
+export function useIsScrubbing(): boolean {
+  return useCursorStore((state) => state.distanceM !== null);
+}
+
 export function setCursorDistanceM(distanceM: number | null): void {
   useCursorStore.setState({ distanceM });
 }

@@ -15,7 +15,6 @@ export function useResultsView(): ResultsView | null {
   const results = useResults();
   const pendingPlan = usePendingPlan(results !== null);
   const [areSlidersOpen, setAreSlidersOpen] = useState(false);
-  if (areSlidersOpen && (pendingPlan || !results)) setAreSlidersOpen(false);
 
   function closeSliders(): void {
     setAreSlidersOpen(false);

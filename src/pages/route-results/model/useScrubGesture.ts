@@ -26,8 +26,7 @@ export function useScrubGesture(scale: ChartScale): ComposedGesture {
       Gesture.Race(
         createCursorPan(scale)
           .activeOffsetX([-SCRUB_THRESHOLD_X, SCRUB_THRESHOLD_X])
-          .failOffsetY([-SCROLL_THRESHOLD_Y, SCROLL_THRESHOLD_Y])
-          .withTestId('chart-scrub'),
+          .failOffsetY([-SCROLL_THRESHOLD_Y, SCROLL_THRESHOLD_Y]),
         createCursorPan(scale).activateAfterLongPress(LONG_PRESS_DURATION_MS)
       ),
     [scale]

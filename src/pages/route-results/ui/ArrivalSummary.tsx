@@ -9,10 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter, usePreferences } from '@/entities/preferences';
-import { StatusBadge } from '@/entities/route';
+import { getCompactFractionDigits, StatusBadge } from '@/entities/route';
 import { Text } from '@/shared/ui';
 
-import { getCompactFractionDigits } from '../model/displayedFigures';
 import { useStatusHaptics } from '../model/useStatusHaptics';
 import { BatteryGauge } from './BatteryGauge';
 

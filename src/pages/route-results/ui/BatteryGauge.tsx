@@ -9,7 +9,7 @@ import { STATUS_STYLES } from '@/entities/route';
 import { useColors } from '@/shared/theme';
 import { Text } from '@/shared/ui';
 
-import { getDisplayedArrivalPct } from '../model/displayedFigures';
+import { getDisplayedArrivalPct } from '../model/displayedArrival';
 import {
   createGaugeArcData,
   GAUGE_HEIGHT,

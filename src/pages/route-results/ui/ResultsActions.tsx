@@ -1,10 +1,10 @@
-import { RESERVE_RANGE_PCT, START_CHARGE_RANGE_PCT } from '@arrivolt/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getSelectedRoute, setReservePct, setStartChargePct } from '@/entities/trip';
-import { Button, PercentSlider } from '@/shared/ui';
+import { getSelectedRoute } from '@/entities/trip';
+import { BatterySliders } from '@/features/plan-trip';
+import { Button } from '@/shared/ui';
 
 import type { ResultsView } from '../model/useResultsView';
 import { RouteActions } from './RouteActions';
@@ -20,20 +20,7 @@ export function ResultsActions({ view }: { view: ResultsView }): ReactElement {
     case 'recalculation':
       return (
         <View>
-          <PercentSlider
-            label={t('planning.startCharge')}
-            valuePct={view.results.request.startChargePct}
-            rangePct={START_CHARGE_RANGE_PCT}
-            color="successGraphic"
-            onChange={setStartChargePct}
-          />
-          <PercentSlider
-            label={t('planning.reserve')}
-            valuePct={view.results.request.reservePct}
-            rangePct={RESERVE_RANGE_PCT}
-            color="warningGraphic"
-            onChange={setReservePct}
-          />
+          <BatterySliders />
           <Button label={t('common.done')} onPress={view.closeSliders} />
         </View>
       );

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useFormatter } from '@/entities/preferences';
-import { STATUS_STYLES } from '@/entities/route';
+import { getCompactFractionDigits, STATUS_STYLES } from '@/entities/route';
 import { selectRoute } from '@/entities/trip';
 import { Icon, Text } from '@/shared/ui';
 
-import { getCompactFractionDigits, getDisplayedArrivalPct } from '../model/displayedFigures';
+import { getDisplayedArrivalPct } from '../model/displayedArrival';
 
 interface RouteTabProps {
   route: RouteOption;

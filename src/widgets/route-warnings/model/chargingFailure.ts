@@ -11,14 +11,15 @@ export function isChargingFailure(status: ChargingStatus): status is ChargingFai
 /** Returns the way in which a new plan can improve `route`, which breaches the reserve, or null. */
 export function findChargingFix({
   chargingStatus,
+  plannedStatus,
   nearbyConnectors,
-}: Pick<RouteOption, 'chargingStatus' | 'nearbyConnectors'>): ChargingFix | null {
+}: RouteOption): ChargingFix | null {
   switch (chargingStatus) {
     // Automatic charging is off, or the breach came from a recalculation.
     case 'notNeeded':
       return 'addChargingStops';
     case 'added':
-      return 'updateChargingStops';
+      return plannedStatus === 'ok' ? 'updateChargingStops' : null;
     case 'connectorMismatch':
       return nearbyConnectors.includes('type2') ? 'addAdapter' : null;
     case 'requestFailed':

@@ -5,17 +5,18 @@ import { STATUS_STYLES } from '@/entities/route';
 import { getSelectedRoute, type TripResults } from '@/entities/trip';
 
 import { isChargingFailure } from '../model/chargingFailure';
+import { findPrimaryBreach } from '../model/primaryBreach';
 import { BreachBanner } from './BreachBanner';
 import { BreachFixes } from './BreachFixes';
 import { ChargingFailureNote } from './ChargingFailureNote';
 
-/** The first stop out of range has priority. An earlier one below the reserve follows it. */
+/** A stop below the reserve before the first one out of range gets a second banner. */
 export function BreachWarnings({ results }: { results: TripResults }): ReactElement | null {
   const route = getSelectedRoute(results);
   const { reservePct } = results.request;
   const reserveBreach = findFirstBreach(route, reservePct);
-  if (!reserveBreach) return null;
-  const primaryBreach = findFirstBreach(route, 0) ?? reserveBreach;
+  const primaryBreach = findPrimaryBreach(route, reservePct);
+  if (!reserveBreach || !primaryBreach) return null;
 
   return (
     <>

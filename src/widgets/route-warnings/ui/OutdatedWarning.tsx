@@ -6,17 +6,19 @@ import { Banner, Chip } from '@/shared/ui';
 
 export function OutdatedWarning(): ReactElement | null {
   const { t } = useTranslation();
-  const { canPlan, startPlanning } = usePlanTrip();
+  const { state, canPlan, startPlanning } = usePlanTrip();
   if (!useAreResultsOutdated()) return null;
+  // After a failure, the error banner has the explanation and Retry.
+  const isIdle = state.status === 'idle';
 
   return (
     <Banner
       tone="primary"
       icon="history"
       title={t('routeWarnings.outdated.title')}
-      message={t('routeWarnings.outdated.message')}
+      message={isIdle ? t('routeWarnings.outdated.message') : undefined}
     >
-      {canPlan && (
+      {isIdle && canPlan && (
         <Chip
           variant="surface"
           icon="refresh"

@@ -28,7 +28,14 @@ export function BatteryChart({ route, curve, reservePct }: BatteryChartProps): R
 
   return (
     <GestureDetector gesture={scrubGesture} touchAction="pan-y">
-      <View accessible role="img" aria-label={summary} collapsable={false} onLayout={handleLayout}>
+      <View
+        testID="battery-chart"
+        accessible
+        role="img"
+        aria-label={summary}
+        collapsable={false}
+        onLayout={handleLayout}
+      >
         <ChartPlot route={route} curve={curve} reservePct={reservePct} scale={scale} />
         <ChartCursor curve={curve} reservePct={reservePct} scale={scale} />
       </View>

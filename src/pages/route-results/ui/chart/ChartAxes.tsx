@@ -2,10 +2,10 @@ import { Fragment, memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { useFormatter } from '@/entities/preferences';
+import { getCompactFractionDigits } from '@/entities/route';
 import { useColors } from '@/shared/theme';
 
 import { CHART_HEIGHT, type ChartScale } from '../../model/chartScale';
-import { getCompactFractionDigits } from '../../model/displayedFigures';
 import { ChartLabel } from './ChartLabel';
 
 const GRID_LEVELS_PCT = [0, 50, 100];
