@@ -34,7 +34,7 @@ export interface EntryCollection {
 }
 
 /** A write updates `store` at once, and resolves to false when it could not be persisted. */
-export interface RecordCollection<Item> extends EntryCollection {
+interface RecordCollection<Item> extends EntryCollection {
   store: StoreApi<CollectionState<Item>>;
   load: () => Promise<void>;
   getRecord: (id: string) => Item | undefined;
