@@ -23,7 +23,6 @@ export interface Candidate {
   detourEnergyWh: number;
 }
 
-/** Returns the candidates in riding order. */
 export function locateCandidates(
   chargers: readonly Charger[],
   legs: readonly LegModel[],
@@ -32,7 +31,7 @@ export function locateCandidates(
   const legStartsM = getPrefixSums(legs.map((leg) => leg.distanceM));
   const chargerIndex = createPlaceIndex(chargers);
 
-  const candidates = legs.flatMap((leg, legIndex) =>
+  return legs.flatMap((leg, legIndex) =>
     chargerIndex
       .findNearPath(leg.path, CHARGER_SEARCH_RADIUS_M)
       .map(({ place, distanceM, offsetM }) => ({
@@ -50,5 +49,4 @@ export function locateCandidates(
         }),
       }))
   );
-  return candidates.sort((first, second) => first.routeDistanceM - second.routeDistanceM);
 }

@@ -56,6 +56,15 @@ describe('connectorMismatch', () => {
     ]);
   });
 
+  it('is reported when the only compatible charger is reached below the reserve', async () => {
+    const route = await planWithHouseholdPlug(50, { 30: ['type2'], 36: ['household'] });
+
+    expect([route.chargingStatus, getChargerIds(route)]).toEqual([
+      'connectorMismatch',
+      ['node-36'],
+    ]);
+  });
+
   it('is not reported when the incompatible chargers are of no use', async () => {
     const route = await planWithHouseholdPlug(50, { 2: ['type2'], 45: ['type2'] });
 

@@ -39,22 +39,27 @@ export function createChargingPlan(
     return selectStops(directLegs, matchingCandidates, request);
   }
 
-  const confirmedSelection = selectStopsAmong((charger) => isConfirmed(charger, connectors));
-  if (getMinimumArrivalPct(confirmedSelection.predictedLegs) >= request.reservePct) {
-    return { ...confirmedSelection, nearbyConnectors: [] };
+  function keepsReserve({ predictedLegs }: StopSelection): boolean {
+    return getMinimumArrivalPct(predictedLegs) >= request.reservePct;
   }
+
+  const confirmedSelection = selectStopsAmong((charger) => isConfirmed(charger, connectors));
+  if (keepsReserve(confirmedSelection)) return { ...confirmedSelection, nearbyConnectors: [] };
 
   const usableSelection = selectStopsAmong((charger) => isUsable(charger, connectors));
   const selection = isImprovement(usableSelection, confirmedSelection)
     ? usableSelection
     : confirmedSelection;
-  if (selection.chargingStatus !== 'notFound') return { ...selection, nearbyConnectors: [] };
+  if (keepsReserve(selection) || selection.chargingStatus === 'stopLimitExceeded') {
+    return { ...selection, nearbyConnectors: [] };
+  }
 
   const nearbyConnectors = difference(CONNECTORS, connectors).filter((connector) => {
     const withAdapter = [...connectors, connector];
     const adapterSelection = selectStopsAmong((charger) => isUsable(charger, withAdapter));
     return isImprovement(adapterSelection, selection);
   });
-  const chargingStatus = nearbyConnectors.length > 0 ? 'connectorMismatch' : 'notFound';
+  const chargingStatus =
+    nearbyConnectors.length > 0 ? 'connectorMismatch' : selection.chargingStatus;
   return { ...selection, chargingStatus, nearbyConnectors };
 }

@@ -1,11 +1,39 @@
+import { groupBy, maxBy } from 'es-toolkit/array';
+
 import { type BatterySettings, DEFAULT_CHARGE_TARGET_PCT } from '../battery/stateOfCharge';
 import { getItem } from '../math/getItem';
 import type { Leg } from '../schemas/routeOption';
 import type { Candidate } from './candidates';
-import { predictChargerArrivalPct, type PredictedLeg, predictWaypointLegs } from './prediction';
+import {
+  getSkippedEnergyWh,
+  predictChargerArrivalPct,
+  type PredictedLeg,
+  predictWaypointLegs,
+} from './prediction';
+
+function getRidingDistanceM(candidate: Candidate): number {
+  return candidate.routeDistanceM + candidate.detourM;
+}
 
 function getNetProgressM(candidate: Candidate): number {
   return candidate.routeDistanceM - 2 * candidate.detourM;
+}
+
+/**
+ * Equals `candidates.find(isHelpful)`. Each test simulates the whole route, so a leg is skipped
+ * after one test if even the stop that leaves the most charge at its end does not help.
+ */
+function findHelpfulCandidate(
+  candidates: readonly Candidate[],
+  isHelpful: (candidate: Candidate) => boolean
+): Candidate | undefined {
+  const helpfulLegIndexes = Object.values(groupBy(candidates, (candidate) => candidate.legIndex))
+    .flatMap((legCandidates) => maxBy(legCandidates, getSkippedEnergyWh) ?? [])
+    .filter(isHelpful)
+    .map((candidate) => candidate.legIndex);
+  return candidates.find(
+    (candidate) => helpfulLegIndexes.includes(candidate.legIndex) && isHelpful(candidate)
+  );
 }
 
 /** Returns the stop to add after `stops`, or undefined if none is needed or none helps. */
@@ -38,13 +66,18 @@ export function findNextStop(
     .sort((first, second) => getNetProgressM(second) - getNetProgressM(first));
 
   for (const breachedLeg of startedLegs.filter((leg) => leg.arrivalPct < settings.reservePct)) {
-    const stop = rankedCandidates.find((candidate) => raisesArrival(candidate, breachedLeg));
+    const stop = findHelpfulCandidate(rankedCandidates, (candidate) =>
+      raisesArrival(candidate, breachedLeg)
+    );
     if (stop) return stop;
   }
 
   // Only an otherwise unreachable route takes a charger that is reached below the reserve.
   if (!unreachableLeg) return undefined;
-  return candidates.find(
-    (candidate) => predictArrivalPct(candidate) > 0 && raisesArrival(candidate, unreachableLeg)
+  const reachableCandidates = candidates
+    .filter((candidate) => predictArrivalPct(candidate) > 0)
+    .sort((first, second) => getRidingDistanceM(first) - getRidingDistanceM(second));
+  return findHelpfulCandidate(reachableCandidates, (candidate) =>
+    raisesArrival(candidate, unreachableLeg)
   );
 }

@@ -13,7 +13,7 @@ import type { Candidate } from './candidates';
 interface LegPart extends Pick<Leg, 'energyWh' | 'chargeTargetPct'> {
   /** The index of the leg in the direct route. */
   legIndex: number;
-  /** The direct leg's energy that this part does not use, because it starts at a charging stop. */
+  /** 0 unless the part starts at a charging stop. */
   skippedEnergyWh: number;
   /** The charging stop at which the part ends; null for one of the rider's waypoints. */
   stop: Candidate | null;
@@ -28,11 +28,16 @@ function getEnergyToChargerWh(candidate: Candidate): number {
   return candidate.legEnergyWh + candidate.detourEnergyWh;
 }
 
+/** Returns how much less energy the rest of the leg takes from `stop` than from the leg's start. */
+export function getSkippedEnergyWh(stop: Candidate): number {
+  return stop.legEnergyWh - stop.detourEnergyWh;
+}
+
 function splitLeg(leg: Leg, legIndex: number, stops: readonly Candidate[]): LegPart[] {
   const legStops = stops.filter((stop) => stop.legIndex === legIndex);
   return [null, ...legStops].map((start, partIndex) => {
     const stop = legStops[partIndex] ?? null;
-    const skippedEnergyWh = start ? start.legEnergyWh - start.detourEnergyWh : 0;
+    const skippedEnergyWh = start ? getSkippedEnergyWh(start) : 0;
     return {
       legIndex,
       skippedEnergyWh,

@@ -191,6 +191,14 @@ describe('without a charger before the reserve point', () => {
     ]);
   });
 
+  it('counts the detour when deciding which charger is first', async () => {
+    const chargers = [createRoadCharger(0, { offsetKm: 1.8 }), createRoadCharger(1)];
+
+    const route = await planWithChargers([0, 20], chargers, { startChargePct: 10 });
+
+    expect(getChargerIds(route)).toEqual(['node-1']);
+  });
+
   it('takes no charger below the reserve if the destination is reachable', async () => {
     const route = await planWithChargers([0, 39], createChargers(36));
 

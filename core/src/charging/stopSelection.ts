@@ -13,7 +13,7 @@ export interface StopSelection {
   predictedLegs: PredictedLeg[];
 }
 
-/** Selects stops greedily, each as far along as possible. `candidates` are in riding order. */
+/** Selects stops greedily, each as far along as possible. */
 export function selectStops(
   directLegs: readonly Leg[],
   candidates: readonly Candidate[],

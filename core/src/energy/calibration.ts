@@ -3,7 +3,7 @@ import { clamp, sumBy } from 'es-toolkit/math';
 import { convertEnergyToPct, countLegsToNextCharge } from '../battery/stateOfCharge';
 import { findLowestInteger } from '../math/findLowestInteger';
 import { roundToTenth } from '../math/roundToTenth';
-import type { Leg, RouteOption } from '../schemas/routeOption';
+import type { RouteOption } from '../schemas/routeOption';
 import { type Vehicle, VEHICLE_RANGES } from '../schemas/vehicle';
 import { addElevationEnergyWh, getFlatEnergyWh } from './legEnergy';
 
