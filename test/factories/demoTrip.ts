@@ -4,6 +4,20 @@ import { demoRegion } from '../../dev/demo-region';
 import { fakeProviders } from '../../dev/fakes';
 import { createVehicle } from './vehicle';
 
+export const TEN_STOP_TOUR = [
+  'Verona',
+  'Peschiera del Garda',
+  'Sirmione',
+  'Desenzano del Garda',
+  'Salò',
+  'Gargnano',
+  'Limone sul Garda',
+  'Riva del Garda',
+  'Malcesine',
+  'Garda',
+  "Sant'Ambrogio di Valpolicella",
+];
+
 /** Returns a scooter that needs one charging stop on the default trip of `createTripInputs`. */
 export function createDailyScooter(overrides = {}) {
   return createVehicle({

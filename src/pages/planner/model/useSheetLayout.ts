@@ -9,10 +9,6 @@ import { SHEET_HANDLE_HEIGHT } from '@/widgets/route-map';
 
 import { getSheetGeometry, type SheetGeometry } from './sheetGeometry';
 
-/** The heights at the default text size, which apply until a section's first layout. */
-const INITIAL_HEIGHTS = { header: 54, actions: 48, chips: 52, emptyGarage: 220, planBar: 166 };
-const INITIAL_ROW_HEIGHT = 53;
-
 export interface SheetLayout extends SheetGeometry {
   snapPoints: number[];
   planBarHeight: number;
@@ -30,10 +26,10 @@ export function useSheetLayout(topInset: number): SheetLayout {
   const { stops } = useDraft();
   const hasVehicle = useActiveVehicle() !== null;
   const [isExpanded, setIsExpanded] = useState(false);
-  const [heights, setHeights] = useState<Record<string, number>>(INITIAL_HEIGHTS);
+  const [heights, setHeights] = useState<Record<string, number>>({});
 
   function getHeight(sectionKey: string): number {
-    return heights[sectionKey] ?? INITIAL_ROW_HEIGHT;
+    return heights[sectionKey] ?? 0;
   }
 
   function storeHeight(sectionKey: string, height: number): void {

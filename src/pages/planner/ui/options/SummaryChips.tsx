@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useFormatter } from '@/entities/preferences';
 import { setAutoCharge, useDraft } from '@/entities/trip';
-import { Chip, IconButton } from '@/shared/ui';
+import { Chip, IconTile } from '@/shared/ui';
 
 import { useDepartureLabel } from '../../model/useDepartureLabel';
 
@@ -18,7 +18,7 @@ export function SummaryChips({ onShowOptions }: { onShowOptions: () => void }): 
     <View className="flex-row items-start pt-2">
       <View className="flex-1 flex-row flex-wrap gap-x-1">
         <Chip
-          icon="battery-high"
+          icon="battery-80"
           iconColor="successGraphic"
           label={startCharge}
           accessibilityLabel={t('planner.chips.startCharge', { value: startCharge })}
@@ -41,11 +41,14 @@ export function SummaryChips({ onShowOptions }: { onShowOptions: () => void }): 
           <Chip icon="highway" label={t('planner.chips.noMotorways')} onPress={onShowOptions} />
         )}
       </View>
-      <IconButton
-        icon="tune-variant"
-        accessibilityLabel={t('planner.chips.allOptions')}
+      <Pressable
+        role="button"
+        aria-label={t('planner.chips.allOptions')}
         onPress={onShowOptions}
-      />
+        className="-ml-2 h-11 w-11 items-end justify-center active:opacity-60"
+      >
+        <IconTile icon="tune-variant" tone="neutral" size={34} shape="circle" />
+      </Pressable>
     </View>
   );
 }

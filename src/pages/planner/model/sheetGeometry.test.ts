@@ -1,0 +1,25 @@
+import { getSheetGeometry } from './sheetGeometry';
+
+const MEASUREMENTS = {
+  availableHeight: 744,
+  fixedHeight: 190,
+  itineraryHeight: 100,
+  chipsHeight: 50,
+  optionsHeight: 360,
+};
+
+it('fits the collapsed sheet to its content', () => {
+  expect(getSheetGeometry(MEASUREMENTS).collapsedHeight).toBe(340);
+});
+
+it('leaves part of the map visible above a long itinerary', () => {
+  expect(getSheetGeometry({ ...MEASUREMENTS, itineraryHeight: 640 }).collapsedHeight).toBe(580);
+});
+
+it.each([
+  ['does not scroll when everything fits', {}, 0],
+  ['scrolls to the end under a long itinerary', { itineraryHeight: 640 }, 490],
+  ['scrolls to the first option when the options overflow', { optionsHeight: 700 }, 100],
+])('%s', (_title, overrides, expectedOffset) => {
+  expect(getSheetGeometry({ ...MEASUREMENTS, ...overrides }).optionsOffset).toBe(expectedOffset);
+});
