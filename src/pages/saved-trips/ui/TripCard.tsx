@@ -50,10 +50,7 @@ export function TripCard({ trip, onOpen, onOpenMenu }: TripCardProps): ReactElem
               {trip.name}
             </Text>
             <Text variant="footnote" color="textSecondary" numberOfLines={2}>
-              {t(isRoundTrip ? 'savedTrips.roundTrip' : 'savedTrips.oneWay', {
-                origin,
-                destination,
-              })}
+              {`${origin} ${isRoundTrip ? '⇄' : '→'} ${destination}`}
             </Text>
             <Text variant="overline" color="textSecondary">
               {distance ? `${distance.text} · ${day}` : day}

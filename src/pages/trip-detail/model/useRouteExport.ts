@@ -5,8 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { getWaypointLabel } from '@/entities/route';
 import { getSelectedRoute, type TripResults, useDraftTrip } from '@/entities/trip';
 import { suggestTripName } from '@/features/manage-trip';
+import { queryClient } from '@/shared/api';
 import { useDependencies } from '@/shared/dependencies';
 import { showToast } from '@/shared/ui';
+
+const MUTATION_KEY = ['exportRoute'];
 
 interface RouteExport {
   exportRoute: () => void;
@@ -34,11 +37,18 @@ export function useRouteExport(results: TripResults): RouteExport {
   }
 
   const { mutate, isPending } = useMutation({
+    mutationKey: MUTATION_KEY,
     mutationFn: shareGpxFile,
     onError(error) {
       crashReporter.reportError(error);
       showToast(t('tripDetail.export.failed'), 'error');
     },
   });
-  return { exportRoute: mutate, isExporting: isPending };
+
+  function exportRoute(): void {
+    // A long route blocks rendering, so a second tap can arrive before the button is disabled.
+    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 0) mutate();
+  }
+
+  return { exportRoute, isExporting: isPending };
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { DataAttribution, useStatusHaptics } from '@/entities/route';
-import { getSelectedRoute, type TripResults } from '@/entities/trip';
+import { DataAttribution } from '@/entities/route';
+import type { TripResults } from '@/entities/trip';
 import { usePlanTrip } from '@/features/plan-trip';
 import { ActionBar, OfflineBanner } from '@/shared/ui';
 import { RouteWarnings } from '@/widgets/route-warnings';
@@ -22,7 +22,6 @@ export function TripDetailContent({ results }: { results: TripResults }): ReactE
   const scrollViewRef = useScrollToTopOn(status === 'loading');
   const { width, fontScale } = useWindowDimensions();
   const areActionsPinned = width / fontScale >= MIN_PINNED_ACTIONS_WIDTH;
-  useStatusHaptics(getSelectedRoute(results).status);
 
   return (
     <>

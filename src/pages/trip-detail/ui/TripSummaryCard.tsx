@@ -21,7 +21,7 @@ export function TripSummaryCard({ results }: { results: TripResults }): ReactEle
 
   return (
     <Card className="px-4">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 py-3">
+      <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-3 gap-y-2 py-3">
         <Statistic
           label={t('results.statistics.distance')}
           value={formatDistance(route.distanceM)}
@@ -31,7 +31,7 @@ export function TripSummaryCard({ results }: { results: TripResults }): ReactEle
         <StatusBadge status={route.status} />
       </View>
       <Divider />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 py-0.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 py-1">
         <View accessible className="shrink py-1.5">
           <Text variant="footnoteStrong">{vehicle.name}</Text>
           <Text variant="overline" color="textSecondary">

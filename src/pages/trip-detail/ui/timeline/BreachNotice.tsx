@@ -16,7 +16,7 @@ export function BreachNotice({ arrivalPct, status }: BreachNoticeProps): ReactEl
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   return (
-    <View accessible className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+    <View accessible className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <StatusBadge status={status} />
       {status === 'unreachable' && (
         <Text variant="footnoteStrong" color="danger">

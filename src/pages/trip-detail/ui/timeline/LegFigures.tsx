@@ -17,7 +17,7 @@ function FigureRow({ figures }: { figures: Figure[] }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-0.5">
       {figures.map((figure) => (
-        <View key={figure.icon} className="min-w-[72px] max-w-full">
+        <View key={figure.icon} className="min-w-[74px] max-w-full">
           <IconLabel {...figure} />
         </View>
       ))}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { TripResults } from '@/entities/trip';
@@ -14,9 +15,10 @@ import { WaypointHeader } from './WaypointHeader';
 const WAYPOINT_COMPONENTS = { origin: WaypointHeader, stop: RiderStop, charge: ChargingStop };
 
 export function Timeline({ results }: { results: TripResults }): ReactElement {
+  const { t } = useTranslation();
   const { reservePct } = results.request;
   return (
-    <View role="list">
+    <View role="list" aria-label={t('tripDetail.timeline')}>
       {createTimeline(results).map((entry) => {
         const { waypoint, nextLeg } = entry;
         const WaypointContent = WAYPOINT_COMPONENTS[waypoint.kind];

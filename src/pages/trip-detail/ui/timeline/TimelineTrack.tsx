@@ -25,7 +25,7 @@ export function TimelineTrack({ entry, reservePct }: TimelineTrackProps): ReactE
 
   return (
     <View className="items-center">
-      <View className="h-[18px]">
+      <View className="h-[11px]">
         {waypoint.kind !== 'origin' && (
           <View className="w-0.5 flex-1" style={getLineStyle(batteryPct)} />
         )}

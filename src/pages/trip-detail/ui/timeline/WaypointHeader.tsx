@@ -42,26 +42,26 @@ export function WaypointHeader({ entry, results, children }: WaypointHeaderProps
   });
 
   return (
-    <View className="gap-1.5 py-2.5">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 gap-0.5">
-          <Text role="heading" aria-label={headingLabel} variant="bodyStrong">
-            {place}
-          </Text>
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-            <Text variant="footnote" color="textSecondary">
-              {t(isOrigin ? 'tripDetail.leave' : 'tripDetail.arrive', { time })}
-            </Text>
-            {children}
-          </View>
-        </View>
-        <View
-          aria-hidden
-          className="max-w-[50%] flex-row flex-wrap items-center justify-end gap-x-1.5"
+    <View className="gap-1 py-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text
+          role="heading"
+          aria-label={headingLabel}
+          variant="bodyStrong"
+          className="grow basis-[45%]"
         >
+          {place}
+        </Text>
+        <View aria-hidden className="flex-row items-center gap-1.5">
           <QuantityText quantity={charge} color={isBreach ? STATUS_STYLES[status].tone : 'text'} />
           <BatteryIcon batteryPct={batteryPct} reservePct={reservePct} />
         </View>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <Text variant="footnote" color="textSecondary">
+          {t(isOrigin ? 'tripDetail.leave' : 'tripDetail.arrive', { time })}
+        </Text>
+        {children}
       </View>
       {isBreach && <BreachNotice arrivalPct={batteryPct} status={status} />}
     </View>

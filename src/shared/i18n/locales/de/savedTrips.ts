@@ -2,8 +2,6 @@ import type { Translation } from '../../translation';
 import type { savedTrips as source } from '../en/savedTrips';
 
 export const savedTrips: Translation<typeof source> = {
-  oneWay: '{{origin}} → {{destination}}',
-  roundTrip: '{{origin}} → {{destination}} und zurück',
   arrives: 'Ankunft mit {{charge}}',
   dropsTo: 'Sinkt auf {{charge}}',
   outdated: 'Veraltet',

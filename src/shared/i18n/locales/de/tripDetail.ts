@@ -4,7 +4,7 @@ import type { tripDetail as source } from '../en/tripDetail';
 export const tripDetail: Translation<typeof source> = {
   title: 'Tourdetails',
   totalTime: 'Gesamtzeit',
-  saveChanges: 'Änderungen speichern',
+  saveChanges: 'Neu speichern',
   leave: 'Abfahrt {{time}}',
   arrive: 'Ankunft {{time}}',
   dayAndTime: '{{day}}, {{time}}',
@@ -19,7 +19,7 @@ export const tripDetail: Translation<typeof source> = {
     chargeTo: 'Auf {{target}} laden',
     justEnough: 'Gerade genug: {{target}}',
     notNeeded: 'Ohne Laden weiterfahren',
-    unknownPlug: 'Stecker unbekannt, bitte vorher prüfen',
+    unknownPlug: 'Stecker unbekannt',
     dwell: 'Ladezeit',
     finished: 'Fertig {{time}}',
     chargeHere: 'Hier laden',
@@ -27,6 +27,7 @@ export const tripDetail: Translation<typeof source> = {
     useAnother: 'Andere Ladestation',
     useAnotherOffline: 'Andere Ladestation nur online',
   },
+  timeline: 'Verlauf',
   keepRoute: 'Diese Route behalten',
   disclaimer:
     'Schätzungen sind Richtwerte: Tempo, Temperatur, Wind, Steigung, Fahrstil, Last, Verkehr und Akkuzustand zählen. Prüfe vor der Fahrt Reichweite, Zufahrten und Ladeoptionen.',

@@ -1,6 +1,4 @@
 export const savedTrips = {
-  oneWay: '{{origin}} → {{destination}}',
-  roundTrip: '{{origin}} → {{destination}} and back',
   arrives: 'Arrives {{charge}}',
   dropsTo: 'Drops to {{charge}}',
   outdated: 'Out of date',

@@ -16,7 +16,7 @@ export const tripDetail = {
     chargeTo: 'Charge to {{target}}',
     justEnough: 'Just enough: {{target}}',
     notNeeded: 'Ride on without charging',
-    unknownPlug: 'Plug unknown, check before you go',
+    unknownPlug: 'Plug unknown',
     dwell: 'Charging time',
     finished: 'Ready {{time}}',
     chargeHere: 'Charge here',
@@ -24,6 +24,7 @@ export const tripDetail = {
     useAnother: 'Use another charger',
     useAnotherOffline: 'Go online to change charger',
   },
+  timeline: 'Timeline',
   keepRoute: 'Keep this route',
   disclaimer:
     'Estimates are indicative: speed, temperature, wind, elevation, riding style, load, traffic and battery condition all matter. Check range, road access and charging options before leaving.',

@@ -2,8 +2,6 @@ import type { Translation } from '../../translation';
 import type { savedTrips as source } from '../en/savedTrips';
 
 export const savedTrips: Translation<typeof source> = {
-  oneWay: '{{origin}} → {{destination}}',
-  roundTrip: '{{origin}} → {{destination}} y vuelta',
   arrives: 'Llegas con {{charge}}',
   dropsTo: 'Baja al {{charge}}',
   outdated: 'Desactualizado',

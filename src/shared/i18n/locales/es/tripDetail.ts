@@ -19,7 +19,7 @@ export const tripDetail: Translation<typeof source> = {
     chargeTo: 'Cargar al {{target}}',
     justEnough: 'Lo justo: {{target}}',
     notNeeded: 'Seguir sin cargar',
-    unknownPlug: 'Enchufe desconocido, compruébalo antes',
+    unknownPlug: 'Enchufe desconocido',
     dwell: 'Tiempo de carga',
     finished: 'Fin de carga {{time}}',
     chargeHere: 'Cargar aquí',
@@ -27,6 +27,7 @@ export const tripDetail: Translation<typeof source> = {
     useAnother: 'Usar otro cargador',
     useAnotherOffline: 'Conéctate para cambiar de cargador',
   },
+  timeline: 'Recorrido',
   keepRoute: 'Mantener esta ruta',
   disclaimer:
     'Las estimaciones son orientativas: influyen velocidad, temperatura, viento, desnivel, conducción, peso, tráfico y estado de la batería. Comprueba autonomía, accesos y puntos de carga antes de salir.',

@@ -2,8 +2,6 @@ import type { Translation } from '../../translation';
 import type { savedTrips as source } from '../en/savedTrips';
 
 export const savedTrips: Translation<typeof source> = {
-  oneWay: '{{origin}} → {{destination}}',
-  roundTrip: '{{origin}} → {{destination}} et retour',
   arrives: 'Arrivée à {{charge}}',
   dropsTo: 'Descend à {{charge}}',
   outdated: 'À actualiser',

@@ -19,7 +19,7 @@ export const tripDetail: Translation<typeof source> = {
     chargeTo: 'Recharger à {{target}}',
     justEnough: 'Juste assez : {{target}}',
     notNeeded: 'Repartir sans recharger',
-    unknownPlug: 'Prise inconnue, à vérifier avant de partir',
+    unknownPlug: 'Prise inconnue',
     dwell: 'Temps de recharge',
     finished: 'Fin de recharge {{time}}',
     chargeHere: 'Recharger ici',
@@ -27,6 +27,7 @@ export const tripDetail: Translation<typeof source> = {
     useAnother: 'Choisir une autre borne',
     useAnotherOffline: 'Changer de borne nécessite une connexion',
   },
+  timeline: 'Déroulé',
   keepRoute: 'Garder cet itinéraire',
   disclaimer:
     'Estimations indicatives : vitesse, température, vent, relief, conduite, chargement, trafic et état de la batterie comptent. Vérifiez autonomie, accès aux routes et recharge avant de partir.',

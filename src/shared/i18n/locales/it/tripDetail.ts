@@ -19,7 +19,7 @@ export const tripDetail: Translation<typeof source> = {
     chargeTo: 'Ricarica fino a {{target}}',
     justEnough: 'Quanto basta: {{target}}',
     notNeeded: 'Prosegui senza ricaricare',
-    unknownPlug: 'Presa sconosciuta, verifica prima di partire',
+    unknownPlug: 'Presa sconosciuta',
     dwell: 'Tempo di ricarica',
     finished: 'Fine ricarica {{time}}',
     chargeHere: 'Ricarica qui',
@@ -27,6 +27,7 @@ export const tripDetail: Translation<typeof source> = {
     useAnother: 'Usa un’altra colonnina',
     useAnotherOffline: 'Vai online per cambiare colonnina',
   },
+  timeline: 'Tappe',
   keepRoute: 'Tieni questo percorso',
   disclaimer:
     'Le stime sono indicative: incidono velocità, temperatura, vento, dislivello, stile di guida, carico, traffico e stato della batteria. Verifica autonomia, accesso alle strade e ricarica prima di partire.',

@@ -2,8 +2,6 @@ import type { Translation } from '../../translation';
 import type { savedTrips as source } from '../en/savedTrips';
 
 export const savedTrips: Translation<typeof source> = {
-  oneWay: '{{origin}} → {{destination}}',
-  roundTrip: '{{origin}} → {{destination}}（往返）',
   arrives: '到达时 {{charge}}',
   dropsTo: '途中降至 {{charge}}',
   outdated: '已过时',

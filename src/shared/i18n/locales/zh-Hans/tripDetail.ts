@@ -18,7 +18,7 @@ export const tripDetail: Translation<typeof source> = {
     chargeTo: '充至 {{target}}',
     justEnough: '刚好够用：{{target}}',
     notNeeded: '不充电，继续骑行',
-    unknownPlug: '插头类型未知，请提前确认',
+    unknownPlug: '插头类型未知',
     dwell: '充电时间',
     finished: '{{time}} 充好',
     chargeHere: '在此充电',
@@ -26,6 +26,7 @@ export const tripDetail: Translation<typeof source> = {
     useAnother: '换一个充电站',
     useAnotherOffline: '联网后可更换充电站',
   },
+  timeline: '时间线',
   keepRoute: '保留此路线',
   disclaimer:
     '估算仅供参考：速度、气温、风、海拔、骑行风格、载重、路况和电池状况都会影响实际能耗。出发前请确认续航、道路通行条件和充电方式。',
