@@ -1,2 +1,2 @@
-export const AccountPage = (): null => null;
-export const PasswordResetPage = (): null => null;
+export { AccountPage } from './ui/AccountPage';
+export { PasswordResetPage } from './ui/PasswordResetPage';

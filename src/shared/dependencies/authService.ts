@@ -10,7 +10,7 @@ export interface Credentials {
   password: string;
 }
 
-/** A method rejects with an error whose `code` is a Firebase Auth error code. */
+/** A method rejects with a `TimeoutError`, or with an error that has a Firebase Auth `code`. */
 export interface AuthService {
   /** Passes null for a guest, with or without an anonymous session. */
   subscribeToAccount: (listener: (account: Account | null) => void) => () => void;

@@ -1,6 +1,9 @@
 import { ApiError } from '@arrivolt/core';
+import { Mutex } from 'async-mutex';
+import { FirebaseError } from 'firebase/app';
 import {
   type Auth,
+  beforeAuthStateChanged,
   createUserWithEmailAndPassword,
   deleteUser,
   EmailAuthProvider,
@@ -12,15 +15,21 @@ import {
   signOut,
   type User,
 } from 'firebase/auth';
-import { Mutex } from 'async-mutex';
+import pTimeout from 'p-timeout';
 
+import { REQUEST_TIMEOUT_MS } from '../api';
 import type { Account, AuthService } from '../dependencies';
 
 function getAccount(user: User | null): Account | null {
   return user?.email ? { userId: user.uid, email: user.email } : null;
 }
 
-export function createFirebaseAuthService(auth: Auth): AuthService {
+/** A password reset must not reveal which addresses have an account. */
+function ignoreUnknownEmail(error: unknown): void {
+  if (!(error instanceof FirebaseError && error.code === 'auth/user-not-found')) throw error;
+}
+
+export function createFirebaseAuthService(auth: Auth, timeoutMs = REQUEST_TIMEOUT_MS): AuthService {
   // An anonymous sign-in that ended after a sign-in by e-mail would replace the rider's session.
   const sessionMutex = new Mutex();
 
@@ -31,6 +40,22 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
   function getCurrentUser(): User {
     if (!auth.currentUser) throw new ApiError('unauthenticated', 'auth.currentUser is null');
     return auth.currentUser;
+  }
+
+  async function awaitWithTimeout(request: Promise<unknown>): Promise<void> {
+    await pTimeout(request, { milliseconds: timeoutMs });
+  }
+
+  /** Discards a response that arrives after the timeout, when the rider has seen an error. */
+  function startSession(authenticate: () => Promise<unknown>): Promise<void> {
+    const deadlineMs = Date.now() + timeoutMs;
+    const request = sessionMutex.runExclusive(() => {
+      const unsubscribe = beforeAuthStateChanged(auth, () => {
+        if (Date.now() >= deadlineMs) throw new Error(`Sign-in exceeded timeoutMs ${timeoutMs}`);
+      });
+      return authenticate().finally(unsubscribe);
+    });
+    return awaitWithTimeout(request);
   }
 
   return {
@@ -46,28 +71,24 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
       return user.getIdToken();
     },
 
-    async signIn({ email, password }) {
-      await sessionMutex.runExclusive(() => signInWithEmailAndPassword(auth, email, password));
-    },
+    signIn: ({ email, password }) =>
+      startSession(() => signInWithEmailAndPassword(auth, email, password)),
 
-    async createAccount({ email, password }) {
-      await sessionMutex.runExclusive(() => createUserWithEmailAndPassword(auth, email, password));
-    },
+    createAccount: ({ email, password }) =>
+      startSession(() => createUserWithEmailAndPassword(auth, email, password)),
 
     async sendPasswordReset(email, language) {
       // Firebase names its e-mail templates by region, not by script.
       auth.languageCode = language === 'zh-Hans' ? 'zh-CN' : language;
-      await sendPasswordResetEmail(auth, email);
+      await awaitWithTimeout(sendPasswordResetEmail(auth, email)).catch(ignoreUnknownEmail);
     },
 
     signOut: () => signOut(auth),
 
     async reauthenticate(password) {
       const user = getCurrentUser();
-      await reauthenticateWithCredential(
-        user,
-        EmailAuthProvider.credential(user.email ?? '', password)
-      );
+      const credential = EmailAuthProvider.credential(user.email ?? '', password);
+      await awaitWithTimeout(reauthenticateWithCredential(user, credential));
     },
 
     deleteAccount: async () => deleteUser(getCurrentUser()),

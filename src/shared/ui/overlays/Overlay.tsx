@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 interface OverlayProps {
   /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
+  /** False while a request runs whose failure the rider must see. */
+  isDismissible?: boolean;
   /** One `Dialog` or `SheetPanel`. */
   children: ReactNode;
 }
@@ -14,24 +16,29 @@ interface OverlayProps {
  * Shown while mounted. iOS cannot present a modal while it dismisses another, so to go from a menu
  * to a dialog, change the child of one `Overlay`.
  */
-export function Overlay({ onClose, children }: OverlayProps): ReactElement {
+export function Overlay({ onClose, isDismissible = true, children }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
+
+  function requestClose(): void {
+    if (isDismissible) onClose();
+  }
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
-      <View className="flex-1 bg-black/50" onAccessibilityEscape={onClose}>
+      <View className="flex-1 bg-black/50" onAccessibilityEscape={requestClose}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top + 12 }}>
           <Pressable
             aria-hidden
             accessible={false}
             tabIndex={-1}
             className="absolute inset-0"
-            onPress={() => onClose()}
+            onPress={requestClose}
           />
           {children}
         </KeyboardAvoidingView>
