@@ -1,6 +1,8 @@
 import { emulators } from '../../firebase.dev.json';
 
-export const PROJECT_ID = 'demo-arrivolt';
+const PROJECT_ID = 'demo-arrivolt';
+
+export const LOOPBACK_HOST = '127.0.0.1';
 
 /** The Auth emulator accepts any API key. */
 export const FIREBASE_OPTIONS = { projectId: PROJECT_ID, apiKey: 'demo-api-key' };

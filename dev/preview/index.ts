@@ -8,7 +8,12 @@ import { createApiClient } from '@/shared/api';
 import { createFirebaseAuthService } from '@/shared/firebase';
 
 import { version } from '../../package.json';
-import { FIREBASE_OPTIONS, getApiEmulatorUrl, getAuthEmulatorUrl } from '../emulators/addresses';
+import {
+  FIREBASE_OPTIONS,
+  getApiEmulatorUrl,
+  getAuthEmulatorUrl,
+  LOOPBACK_HOST,
+} from '../emulators/addresses';
 import { registerFonts } from './fonts';
 import { PreviewMapView } from './map';
 import {
@@ -18,17 +23,15 @@ import {
   subscribeToConnectivity,
 } from './standIns';
 
-const EMULATOR_HOST = '127.0.0.1';
-
 const firebaseAuth = initializeAuth(initializeApp(FIREBASE_OPTIONS), {
   persistence: browserLocalPersistence,
 });
-connectAuthEmulator(firebaseAuth, getAuthEmulatorUrl(EMULATOR_HOST), { disableWarnings: true });
+connectAuthEmulator(firebaseAuth, getAuthEmulatorUrl(LOOPBACK_HOST), { disableWarnings: true });
 const auth = createFirebaseAuthService(firebaseAuth);
 
 registerFonts();
 registerApp({
-  api: createApiClient({ baseUrl: getApiEmulatorUrl(EMULATOR_HOST), getIdToken: auth.getIdToken }),
+  api: createApiClient({ baseUrl: getApiEmulatorUrl(LOOPBACK_HOST), getIdToken: auth.getIdToken }),
   auth,
   location: fixedLocation,
   crashReporter: consoleCrashReporter,
