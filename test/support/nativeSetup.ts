@@ -17,4 +17,8 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('zustand/vanilla', () => jest.requireActual('./resettableStores'));
 
-jest.useFakeTimers();
+// React's scheduler must load before this: importing Testing Library replaces an installed fake
+// clock, and the scheduler would keep the `setImmediate` of the discarded one.
+beforeAll(() => {
+  jest.useFakeTimers();
+});

@@ -1,9 +1,70 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../test/support/renderApp';
+import { createVehicle } from '../../../test/factories/vehicle';
+import { openTab, pressButton, renderApp, user } from '../../../test/support/renderApp';
 
-it('opens Planner on a later launch', async () => {
+describe('launch', () => {
+  it('opens Planner after onboarding is complete', async () => {
+    await renderApp();
+
+    expect(screen.getByRole('tab', { name: 'Planner' })).toBeSelected();
+  });
+
+  it('reports an unreadable record in the stored language', async () => {
+    await renderApp({
+      preferences: { language: 'de' },
+      storageEntries: [['vehicles/corrupt', '{']],
+    });
+
+    expect(screen.getByText(/^Ein gespeicherter Eintrag ist nicht lesbar/)).toBeOnTheScreen();
+  });
+
+  it('keeps the valid records beside an unreadable one', async () => {
+    await renderApp({ vehicles: [createVehicle()], storageEntries: [['vehicles/corrupt', '{']] });
+
+    await openTab('Garage');
+
+    expect(await screen.findByText('Daily scooter')).toBeOnTheScreen();
+  });
+});
+
+it('shows a failed write', async () => {
   await renderApp();
+  await openTab('Settings');
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
 
-  expect(screen.getByRole('tab', { name: 'Planner' })).toBeSelected();
+  await user.press(screen.getByRole('radio', { name: 'Imperial' }));
+
+  expect(await screen.findByText(/^Couldn’t save on this phone/)).toBeOnTheScreen();
+});
+
+describe('a render error', () => {
+  const renderError = new Error('MapView failed to render');
+
+  function createFailingMapView() {
+    return jest.fn(() => {
+      throw renderError;
+    });
+  }
+
+  // React logs each error that a boundary catches.
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+  afterEach(() => console.error.mockRestore());
+
+  it('is reported', async () => {
+    const { crashReporter } = await renderApp({ MapView: createFailingMapView() });
+
+    expect(crashReporter.reportError).toHaveBeenCalledWith(renderError);
+  });
+
+  it('offers a restart that opens the app again', async () => {
+    const MapView = createFailingMapView();
+    await renderApp({ MapView });
+    MapView.mockImplementation(() => null);
+
+    await pressButton('Restart');
+
+    expect(await screen.findByRole('tab', { name: 'Planner' })).toBeOnTheScreen();
+  });
 });

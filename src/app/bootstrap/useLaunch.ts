@@ -1,3 +1,4 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
@@ -18,7 +19,7 @@ async function loadStoredData(): Promise<void> {
   await Promise.all([loadVehicles(), loadTrips(), loadSyncState()]);
 }
 
-/** Connects the stores to the dependencies, and loads the stored data. */
+/** Connects the stores to the dependencies, and loads the stored data and the icon font. */
 export function useLaunch(): { isLoaded: boolean } {
   const { auth, crashReporter, subscribeToConnectivity } = useDependencies();
   const { showBoundary } = useErrorBoundary();
@@ -42,7 +43,10 @@ export function useLaunch(): { isLoaded: boolean } {
   );
 
   useEffect(() => {
-    loadStoredData().then(() => setIsLoaded(true), showBoundary);
+    Promise.all([loadStoredData(), MaterialCommunityIcons.loadFont()]).then(
+      () => setIsLoaded(true),
+      showBoundary
+    );
   }, [showBoundary]);
 
   return { isLoaded };

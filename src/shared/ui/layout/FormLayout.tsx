@@ -1,6 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 
 import { useBottomInset, useLayoutHeight } from '../../lib';
 
@@ -9,17 +13,19 @@ const FOOTER_KEYBOARD_GAP = 12;
 const FIELD_KEYBOARD_GAP = 88;
 
 interface FormLayoutProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
   /** An `ActionBar`, which stays above the keyboard. */
   footer?: ReactNode;
 }
 
-export function FormLayout({ children, footer }: FormLayoutProps): ReactElement {
+export function FormLayout({ ref, children, footer }: FormLayoutProps): ReactElement {
   const bottomInset = useBottomInset();
   const [footerHeight, handleFooterLayout] = useLayoutHeight();
   return (
     <>
       <KeyboardAwareScrollView
+        ref={ref}
         bottomOffset={footerHeight + FIELD_KEYBOARD_GAP}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
