@@ -1,8 +1,8 @@
 import type { ChartPoint } from './chartScale';
 
-export const GAUGE_WIDTH = 86;
-export const GAUGE_HEIGHT = 76;
-export const GAUGE_RADIUS = 37;
+export const GAUGE_WIDTH = 92;
+export const GAUGE_HEIGHT = 80;
+export const GAUGE_RADIUS = 40;
 
 const CENTER = GAUGE_WIDTH / 2;
 /** Clockwise from the positive x axis, so that the arc is open at the bottom. */

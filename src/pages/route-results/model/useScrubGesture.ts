@@ -26,7 +26,8 @@ export function useScrubGesture(scale: ChartScale): ComposedGesture {
       Gesture.Race(
         createCursorPan(scale)
           .activeOffsetX([-SCRUB_THRESHOLD_X, SCRUB_THRESHOLD_X])
-          .failOffsetY([-SCROLL_THRESHOLD_Y, SCROLL_THRESHOLD_Y]),
+          .failOffsetY([-SCROLL_THRESHOLD_Y, SCROLL_THRESHOLD_Y])
+          .withTestId('chart-scrub'),
         createCursorPan(scale).activateAfterLongPress(LONG_PRESS_DURATION_MS)
       ),
     [scale]

@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
-import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { LayoutChangeEvent } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomInset, useLayoutHeight } from '@/shared/lib';
+import { useLayoutHeight } from '@/shared/lib';
 
 import type { ResultsView } from './useResultsView';
 
-/** The collapsed sheet above the bottom inset, action bar included, at the default text size. */
-const SHEET_HEIGHTS = { standard: 470, withWarning: 526, recalculation: 578 };
+/** The collapsed sheet above the action bar. The content fits at the default text size. */
+const SHEET_HEIGHTS = { standard: 404, withWarning: 474, recalculation: 374 };
 const TOOLBAR_HEIGHT = 52;
 const MIN_MAP_HEIGHT = 104;
 const MAP_LOGO_HEIGHT = 36;
@@ -16,10 +16,10 @@ interface SheetLayout {
   mapTopInset: number;
   snapPoints: number[];
   visibleHeight: number;
-  /** The part of the sheet below the edge of the screen. */
-  offscreenHeight: number;
+  /** The part of the sheet under the action bar or below the screen. */
+  hiddenHeight: number;
   setSnapIndex: (snapIndex: number) => void;
-  handlePageLayout: (event: LayoutChangeEvent) => void;
+  handleActionBarLayout: (event: LayoutChangeEvent) => void;
 }
 
 function getPreferredHeight(view: ResultsView): number {
@@ -32,14 +32,14 @@ function getPreferredHeight(view: ResultsView): number {
 
 export function useSheetLayout(view: ResultsView): SheetLayout {
   const { top: statusBarHeight } = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
-  const [pageHeight, handlePageLayout] = useLayoutHeight(useWindowDimensions().height);
+  const { height: pageHeight } = useSafeAreaFrame();
+  const [actionBarHeight, handleActionBarLayout] = useLayoutHeight();
   const [snapIndex, setSnapIndex] = useState(0);
 
   const mapTopInset = statusBarHeight + (view.mode === 'recalculation' ? 0 : TOOLBAR_HEIGHT);
   const expandedHeight = pageHeight - mapTopInset - MAP_LOGO_HEIGHT;
   const collapsedHeight = Math.min(
-    getPreferredHeight(view) + bottomInset,
+    getPreferredHeight(view) + actionBarHeight,
     pageHeight - mapTopInset - MIN_MAP_HEIGHT
   );
   const snapPoints = useMemo(
@@ -52,8 +52,8 @@ export function useSheetLayout(view: ResultsView): SheetLayout {
     mapTopInset,
     snapPoints,
     visibleHeight,
-    offscreenHeight: expandedHeight - visibleHeight,
+    hiddenHeight: expandedHeight - visibleHeight + actionBarHeight,
     setSnapIndex,
-    handlePageLayout,
+    handleActionBarLayout,
   };
 }

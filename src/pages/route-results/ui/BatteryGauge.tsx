@@ -66,7 +66,7 @@ export function BatteryGauge({ route, reservePct }: BatteryGaugeProps): ReactEle
         </G>
         <Path d={createPathData(reserveTick)} stroke={colors.text} strokeWidth={2} />
       </Svg>
-      <View className="absolute inset-x-0 bottom-0.5 items-center">
+      <View className="absolute inset-x-0 bottom-1 items-center">
         <Text variant="headline" maxFontSizeMultiplier={MAX_SCALE} className="-mb-0.5">
           {arrival.value}
         </Text>

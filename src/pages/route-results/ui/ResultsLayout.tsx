@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useLayoutHeight } from '@/shared/lib';
 import { ActionBar } from '@/shared/ui';
 import { MapSheet } from '@/widgets/route-map';
 
@@ -16,10 +15,8 @@ import { RouteOverview } from './RouteOverview';
 
 export function ResultsLayout({ view }: { view: ResultsView }): ReactElement {
   const sheet = useSheetLayout(view);
-  const [actionBarHeight, handleActionBarLayout] = useLayoutHeight();
-
   return (
-    <View className="flex-1 overflow-hidden" onLayout={sheet.handlePageLayout}>
+    <View className="flex-1 overflow-hidden">
       <ResultsMap
         results={view.mode === 'loading' ? null : view.results}
         topInset={sheet.mapTopInset}
@@ -29,14 +26,14 @@ export function ResultsLayout({ view }: { view: ResultsView }): ReactElement {
       <MapSheet snapPoints={sheet.snapPoints} onChange={sheet.setSnapIndex}>
         {/* The key resets the scroll position for each mode. */}
         <ScrollView key={view.mode} showsVerticalScrollIndicator={false} className="flex-1">
-          <View className="px-4" style={{ paddingBottom: sheet.offscreenHeight + actionBarHeight }}>
+          <View className="px-4" style={{ paddingBottom: sheet.hiddenHeight }}>
             {view.mode === 'loading' && <PlanProgress step={view.step} />}
             {view.mode === 'overview' && <RouteOverview results={view.results} />}
             {view.mode === 'recalculation' && <RecalculationPreview results={view.results} />}
           </View>
         </ScrollView>
       </MapSheet>
-      <ActionBar className="absolute inset-x-0 bottom-0" onLayout={handleActionBarLayout}>
+      <ActionBar className="absolute inset-x-0 bottom-0" onLayout={sheet.handleActionBarLayout}>
         <ResultsActions view={view} />
       </ActionBar>
     </View>

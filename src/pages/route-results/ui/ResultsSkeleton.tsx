@@ -13,7 +13,7 @@ export function ResultsSkeleton(): ReactElement {
           <View className="h-14 flex-1 rounded-control bg-surface-variant" />
         </View>
         <View className="flex-row items-center gap-3">
-          <View className="h-[76px] w-[76px] rounded-full bg-surface-variant" />
+          <View className="h-20 w-20 rounded-full bg-surface-variant" />
           <View className="flex-1 gap-2">
             <View className="h-5 w-1/4 rounded-full bg-surface-variant" />
             <View className="h-[18px] w-3/4 rounded-full bg-surface-variant" />

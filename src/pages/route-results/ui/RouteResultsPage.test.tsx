@@ -1,5 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
+import { DeviceEventEmitter } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { planResults } from '../../../../test/factories/demoTrip';
 import { createRoadCharger } from '../../../../test/factories/straightRoad';
@@ -161,6 +164,44 @@ describe('live recalculation', () => {
     await pressButton('Done');
 
     expect(screen.getByRole('button', { name: 'Start 70 %' })).toBeOnTheScreen();
+  });
+});
+
+describe('chart scrubbing', () => {
+  const PLOT_CENTER_X = 340;
+
+  // `fireGestureHandler` always ends the gesture, which would remove the cursor again.
+  async function changeScrubState(oldState, state) {
+    const { handlerTag } = getByGestureTestId('chart-scrub');
+    const event = { handlerTag, oldState, state, x: PLOT_CENTER_X };
+    await act(async () => DeviceEventEmitter.emit('onGestureHandlerStateChange', event));
+  }
+
+  it('shows the distance and the battery under the finger', async () => {
+    await planRoadTrip([0, 20]);
+
+    await changeScrubState(State.BEGAN, State.ACTIVE);
+
+    const chart = within(screen.getByRole('img', { name: /^Chart/ }));
+    expect(chart.getByText('10.0 km')).toBeOnTheScreen();
+    expect(chart.getByText('75.0 %')).toBeOnTheScreen();
+  });
+
+  it('marks the position on the map', async () => {
+    await planRoadTrip([0, 20]);
+
+    await changeScrubState(State.BEGAN, State.ACTIVE);
+
+    expect(screen.getByLabelText('Position after 10.0 km')).toBeOnTheScreen();
+  });
+
+  it('removes the cursor when the system cancels the gesture', async () => {
+    await planRoadTrip([0, 20]);
+    await changeScrubState(State.BEGAN, State.ACTIVE);
+
+    await changeScrubState(State.ACTIVE, State.CANCELLED);
+
+    expect(screen.queryByLabelText(/^Position after/)).toBeNull();
   });
 });
 
