@@ -1,10 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { renderHook } from '@testing-library/react-native';
+
 import { createTrip, getDemoPlace, planResults } from '../../../../test/factories/demoTrip';
 import { loadTripStores, planDraft, reloadTripStores } from '../../../../test/support/draftState';
 import { setChargeTarget, setStartChargePct } from './draftBattery';
 import { excludeCharger } from './draftOptions';
 import { selectRoute } from './draftResults';
 import { getDraft, getResults } from './draftStore';
-import { openTripAsDraft, saveDraftAsTrip, updateDraftTrip } from './draftTrip';
+import { openTripAsDraft, saveDraftAsTrip, updateDraftTrip, useDraftTrip } from './draftTrip';
 import { addStop } from './draftWaypoints';
 import { getTrip, tripCollection } from './savedTrips';
 
@@ -48,6 +51,20 @@ describe('a new trip', () => {
     await saveAndReopenDraft();
 
     expect(getResults()).toBeNull();
+  });
+
+  it('has no changes after it is saved', async () => {
+    await saveDraftAsTrip('Lake day');
+
+    expect(renderHook(useDraftTrip).result.current.hasChanges).toBe(false);
+  });
+
+  it('still has changes after a failed write', async () => {
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+
+    await saveDraftAsTrip('Lake day');
+
+    expect(renderHook(useDraftTrip).result.current.hasChanges).toBe(true);
   });
 
   it('stays on the selected route when it is planned with another charger', async () => {

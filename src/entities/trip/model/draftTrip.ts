@@ -1,5 +1,6 @@
 import { tripInputsSchema, type TripPlan } from '@arrivolt/core';
 import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
 
 import { readCachedResults, writeCachedResults } from './cachedResults';
 import {
@@ -26,6 +27,9 @@ interface DraftTrip {
   hasChanges: boolean;
 }
 
+/** A trip whose write failed stays in memory, where it must not count as saved. */
+const useFailedWriteStore = create<{ tripId: string | null }>(() => ({ tripId: null }));
+
 function hasUnsavedChanges(trip: TripPlan, draft: TripDraft, results: TripResults | null): boolean {
   const inputs = getDraftInputs(draft);
   if (inputs === null || !areInputsEqual(inputs, trip)) return true;
@@ -40,7 +44,12 @@ export function useDraftTrip(): DraftTrip {
   const draft = useDraft();
   const results = useResults();
   const trip = useTrip(draft.tripId);
-  return { trip, hasChanges: trip !== null && hasUnsavedChanges(trip, draft, results) };
+  const failedWrite = useFailedWriteStore();
+  if (trip === null) return { trip, hasChanges: false };
+  return {
+    trip,
+    hasChanges: failedWrite.tripId === trip.id || hasUnsavedChanges(trip, draft, results),
+  };
 }
 
 /** Replaces the draft with a copy of `trip`: later edits leave the saved trip as it is. */
@@ -67,7 +76,9 @@ async function writeDraftTrip({
   };
   const writes = [writeCachedResults(trip, results), tripCollection.saveRecord(trip)];
   updateDraft({ tripId: id });
-  return (await Promise.all(writes)).every(Boolean);
+  const isWritten = (await Promise.all(writes)).every(Boolean);
+  useFailedWriteStore.setState({ tripId: isWritten ? null : id });
+  return isWritten;
 }
 
 /** Always creates a trip. Resolves to false when a write fails. */

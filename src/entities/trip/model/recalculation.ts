@@ -12,13 +12,8 @@ import type { TripResults } from './tripResults';
 
 /** A failed search for charging stops says nothing about a trip with more usable charge. */
 function clearChargingFailure(route: RouteOption): RouteOption {
-  if (route.chargingStatus === 'requestFailed') return route;
-  const hasChargingStop = route.waypoints.some((waypoint) => waypoint.kind === 'charge');
-  return {
-    ...route,
-    chargingStatus: hasChargingStop ? 'added' : 'notNeeded',
-    nearbyConnectors: [],
-  };
+  if (route.plannedStatus === 'ok' || route.chargingStatus === 'requestFailed') return route;
+  return { ...route, chargingStatus: 'notNeeded', nearbyConnectors: [] };
 }
 
 /** Recalculates `results` with the start charge and the reserve of `draft`. */
