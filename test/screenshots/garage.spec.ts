@@ -53,7 +53,6 @@ defineScenario('first vehicle', async ({ page, t, launchApp, captureScreen }) =>
   await captureScreen('vehicle-editor-prefilled');
 
   await page.getByText(t('vehicleEditor.charging.title'), { exact: true }).tap();
-  await page.getByText(t('vehicleEditor.charging.powerHint')).scrollIntoViewIfNeeded();
   await captureScreen('vehicle-editor-charging');
   await tapButton(page, t('common.save'));
   await captureScreen('garage-first-vehicle');

@@ -1,4 +1,6 @@
+import { openAccount, submitSignIn } from '../e2e/support/account';
 import { openTab, tapButton } from '../e2e/support/app';
+import { createAccountUser } from '../emulator/support/users';
 import { defineScenario } from './support/variants';
 
 defineScenario('onboarding and settings', async ({ page, t, launchApp, captureScreen }) => {
@@ -24,4 +26,13 @@ defineScenario('onboarding and settings', async ({ page, t, launchApp, captureSc
   await tapButton(page, t('common.back'));
   await tapButton(page, t('about.sources.title'));
   await captureScreen('about-sources');
+});
+
+defineScenario('signed-in settings', async ({ page, t, launchApp, captureScreen }) => {
+  await launchApp();
+  await openAccount(page, t);
+  await submitSignIn(page, await createAccountUser(), t);
+  await page.getByText(t('account.signOut'), { exact: true }).waitFor();
+  await tapButton(page, t('common.back'));
+  await captureScreen('settings-signed-in');
 });

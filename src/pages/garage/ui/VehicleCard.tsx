@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { VehicleIcon } from '@/entities/vehicle';
+import { useHasLargeText } from '@/shared/lib';
 import { Card, Divider, IconButton, Text } from '@/shared/ui';
 
 import { getModelLabel } from '../model/modelLabel';
@@ -19,6 +20,7 @@ interface VehicleCardProps {
 export function VehicleCard({ vehicle, onOpenMenu }: VehicleCardProps): ReactElement {
   const { t } = useTranslation();
   const { isActive, setActive, openEditor } = useVehicleActions(vehicle);
+  const hasLargeText = useHasLargeText();
   const { name, type } = vehicle;
   const model = getModelLabel(vehicle, t);
   return (
@@ -29,9 +31,9 @@ export function VehicleCard({ vehicle, onOpenMenu }: VehicleCardProps): ReactEle
         onPress={openEditor}
         className="gap-3.5 p-3.5 active:opacity-60"
       >
-        <View className="flex-row items-center gap-3 pr-[72px]">
+        <View className={clsx('gap-3', !hasLargeText && 'flex-row items-center pr-[72px]')}>
           <VehicleIcon type={type} tone={isActive ? 'primary' : 'neutral'} size={52} />
-          <View className="flex-1">
+          <View className="shrink">
             <Text variant="title">{name}</Text>
             <Text variant="footnote" color="textSecondary">
               {isActive ? t('garage.activeModel', { model }) : model}

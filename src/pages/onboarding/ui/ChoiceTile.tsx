@@ -1,10 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { useHasLargeText } from '@/shared/lib';
 import { Icon, Text } from '@/shared/ui';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
 
 interface ChoiceTileProps {
   label: string;
@@ -20,7 +19,7 @@ export function ChoiceTile({
   onPress,
   children,
 }: ChoiceTileProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   return (
     <Pressable
       role="radio"
@@ -28,7 +27,7 @@ export function ChoiceTile({
       onPress={() => onPress()}
       className={clsx(
         'grow gap-2 rounded-control border-2 p-3.5 active:opacity-70',
-        fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'basis-full' : 'basis-2/5',
+        hasLargeText ? 'basis-full' : 'basis-2/5',
         isSelected
           ? 'border-primary bg-primary-container'
           : 'border-surface-variant bg-surface-variant'

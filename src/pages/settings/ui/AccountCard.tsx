@@ -15,7 +15,7 @@ export function AccountCard(): ReactElement {
         leading={
           <IconTile icon={account ? 'account-check' : 'account-outline'} shape="circle" size={48} />
         }
-        title={t('settings.account')}
+        title={t('account.title')}
         subtitle={account?.email ?? t('settings.accountHint')}
         trailingIcon="chevron-right"
         onPress={() => navigation.navigate('Account')}

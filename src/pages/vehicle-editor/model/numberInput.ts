@@ -1,4 +1,4 @@
-import { type NumberRange, type UnitSystem, VEHICLE_RANGES } from '@arrivolt/core';
+import type { NumberRange, UnitSystem, VEHICLE_RANGES } from '@arrivolt/core';
 import { round } from 'es-toolkit/math';
 
 import { DISPLAY_UNITS, type DisplayUnit, parseDecimal } from '@/shared/format';

@@ -41,7 +41,7 @@ export function useVehicleEditor({ navigation, route }: PageProps<'VehicleEditor
     shouldFocusError: false,
   });
   const { getValues, reset, setFocus } = form;
-  const { isDirty } = form.formState;
+  const { isDirty, isSubmitted } = form.formState;
   const focusFirstError = useErrorFocus(setFocus);
 
   useEffect(() => {
@@ -58,7 +58,8 @@ export function useVehicleEditor({ navigation, route }: PageProps<'VehicleEditor
 
   async function saveFields(fields: VehicleFields): Promise<void> {
     // Writing an unedited form would overwrite a newer edit from another device.
-    const isPersisted = !isDirty || (await saveVehicle({ ...fields, id }));
+    const isUnedited = !isDirty && !isSubmitted;
+    const isPersisted = isUnedited || (await saveVehicle({ ...fields, id }));
     if (!isPersisted) return;
     showToast(t('vehicleEditor.saved'));
     setIsSaved(true);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -11,17 +11,35 @@ import { FigureField } from './FigureField';
 interface ChargingSectionProps {
   isExpanded: boolean;
   onToggle: () => void;
+  /** Called when the fields that the rider opened have been laid out. */
+  onOpened: () => void;
 }
 
-export function ChargingSection({ isExpanded, onToggle }: ChargingSectionProps): ReactElement {
+export function ChargingSection({
+  isExpanded,
+  onToggle,
+  onOpened,
+}: ChargingSectionProps): ReactElement {
   const { t } = useTranslation();
   const summary = useChargingSummary();
+  const isOpeningRef = useRef(false);
+
+  function handlePress(): void {
+    isOpeningRef.current = !isExpanded;
+    onToggle();
+  }
+
+  function handleFieldsLayout(): void {
+    if (isOpeningRef.current) onOpened();
+    isOpeningRef.current = false;
+  }
+
   return (
     <>
       <Pressable
         role="button"
         aria-expanded={isExpanded}
-        onPress={() => onToggle()}
+        onPress={handlePress}
         className="active:opacity-60"
       >
         <RowContent
@@ -33,7 +51,7 @@ export function ChargingSection({ isExpanded, onToggle }: ChargingSectionProps):
         </RowContent>
       </Pressable>
       {isExpanded && (
-        <View className="gap-2 pb-4 pt-1">
+        <View className="gap-2 pb-3 pt-1" onLayout={handleFieldsLayout}>
           <ConnectorChips />
           <FigureField
             name="chargerPowerKw"

@@ -1,17 +1,15 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-const MIN_FIELD_WIDTH = 120;
+import { useHasLargeText } from '@/shared/lib';
 
-/** Lays fields out side by side, and stacks them when the text size needs the room. */
+/** Lays fields out side by side, and stacks them when the text is large. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  if (useHasLargeText()) return <View className="gap-3">{children}</View>;
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="flex-row gap-3">
       {Children.map(children, (field) => (
-        <View className="grow" style={{ flexBasis: MIN_FIELD_WIDTH * fontScale, maxWidth: '100%' }}>
-          {field}
-        </View>
+        <View className="flex-1">{field}</View>
       ))}
     </View>
   );

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { createVehicle } from '../../../../../test/factories/vehicle';
@@ -203,6 +203,17 @@ describe('closing', () => {
     await pressButton('Close');
 
     expect(screen.getByRole('heading', { name: 'Garage' })).toBeOnTheScreen();
+  });
+
+  it('asks after a back gesture', async () => {
+    await fillFields({ Name: 'Renamed' });
+
+    // The native stack sends this event to the screen when it has blocked the gesture.
+    await fireEventAsync(screen.getByText('Edit vehicle'), 'nativeDismissCancelled', {
+      nativeEvent: { dismissCount: 1 },
+    });
+
+    expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
   });
 
   it('keeps an edit after Keep editing', async () => {

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { PageProps } from '@/shared/navigation';
 import { Card, DiscardChangesGuard, Divider, FormLayout, StackScreen } from '@/shared/ui';
@@ -17,6 +18,7 @@ export function VehicleEditorPage(props: PageProps<'VehicleEditor'>): ReactEleme
   const { t } = useTranslation();
   const { form, submitForm, isChargingExpanded, toggleCharging, hasUnsavedChanges } =
     useVehicleEditor(props);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isNew = props.route.params?.vehicleId === undefined;
   return (
     <StackScreen
@@ -24,14 +26,18 @@ export function VehicleEditorPage(props: PageProps<'VehicleEditor'>): ReactEleme
       backKind="close"
     >
       <FormProvider {...form}>
-        <FormLayout footer={<SaveBar onSave={submitForm} />}>
+        <FormLayout ref={scrollViewRef} footer={<SaveBar onSave={submitForm} />}>
           <TypeControl />
           <ModelCard />
           <FiguresCard />
-          <Card className="px-4">
+          <Card className="px-4 py-1">
             <MotorwaySection />
             <Divider />
-            <ChargingSection isExpanded={isChargingExpanded} onToggle={toggleCharging} />
+            <ChargingSection
+              isExpanded={isChargingExpanded}
+              onToggle={toggleCharging}
+              onOpened={() => scrollViewRef.current?.scrollToEnd()}
+            />
           </Card>
         </FormLayout>
       </FormProvider>

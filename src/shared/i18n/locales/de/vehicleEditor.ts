@@ -23,8 +23,7 @@ export const vehicleEditor: Translation<typeof source> = {
     hint: 'Beachte die Regeln vor Ort',
   },
   highwayConsumption: 'Verbrauch bei {{speed}}',
-  highwayConsumptionHint:
-    'Optional. Ohne diesen Wert sind Schätzungen für Schnellstraßen zu optimistisch.',
+  highwayConsumptionHint: 'Optional. Macht Schätzungen für Schnellstraßen realistisch.',
   charging: {
     title: 'Laden',
     anyAcPlug: 'Alle AC-Stecker',

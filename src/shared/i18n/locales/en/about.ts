@@ -11,7 +11,8 @@ export const about = {
     },
     hills: {
       title: 'Hills',
-      message: 'Climbing costs more with more mass. A descent gives only a small part of it back.',
+      message:
+        'A heavier vehicle or load uses more on a climb. A descent gives only a small part back.',
     },
     cold: {
       title: 'Cold',

@@ -1,5 +1,4 @@
 export const settings = {
-  account: 'Account',
   accountHint: 'Sign in to sync. It’s optional.',
   general: 'General',
   language: 'Language',

@@ -20,7 +20,7 @@ export const vehicleEditor = {
     hint: 'Check the local rules',
   },
   highwayConsumption: 'Consumption at {{speed}}',
-  highwayConsumptionHint: 'Optional. Without it, estimates on fast roads are too optimistic.',
+  highwayConsumptionHint: 'Optional. Makes estimates on fast roads realistic.',
   charging: {
     title: 'Charging',
     anyAcPlug: 'Any AC plug',

@@ -15,8 +15,8 @@ export const onboarding: Translation<typeof source> = {
   },
   location: {
     title: 'Sal desde donde estés',
-    message: 'Es opcional. También puedes buscar el origen.',
-    origin: 'Sin escribir tu punto de partida',
+    message: 'Opcional: puedes usar la búsqueda.',
+    origin: 'Sin escribir tu origen',
     foreground: 'Solo con la app abierta',
     allow: 'Usar mi ubicación',
     skip: 'Ahora no',

@@ -13,6 +13,6 @@ export const vehicle: Translation<typeof source> = {
     type3a: 'Tipo 3A',
     ccs: 'CCS',
   },
-  typicalRange: 'Autonomía típica',
+  typicalRange: 'Autonomía',
   topSpeed: 'Velocidad máx.',
 };

@@ -23,8 +23,7 @@ export const vehicleEditor: Translation<typeof source> = {
     hint: 'Consulta las normas locales',
   },
   highwayConsumption: 'Consumo a {{speed}}',
-  highwayConsumptionHint:
-    'Opcional. Sin este dato, las estimaciones en vías rápidas son demasiado optimistas.',
+  highwayConsumptionHint: 'Opcional. Hace realistas las estimaciones en vías rápidas.',
   charging: {
     title: 'Carga',
     anyAcPlug: 'Cualquier enchufe de CA',

@@ -15,9 +15,9 @@ export const onboarding: Translation<typeof source> = {
   },
   location: {
     title: 'Partez d’où vous êtes',
-    message: 'Facultatif. Vous pouvez aussi chercher un départ.',
+    message: 'Facultatif : la recherche suffit.',
     origin: 'Aucun départ à saisir',
-    foreground: 'Seulement quand l’app est ouverte',
+    foreground: 'Jamais en arrière-plan',
     allow: 'Utiliser ma position',
     skip: 'Plus tard',
   },

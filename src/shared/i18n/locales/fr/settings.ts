@@ -2,7 +2,6 @@ import type { Translation } from '../../translation';
 import type { settings as source } from '../en/settings';
 
 export const settings: Translation<typeof source> = {
-  account: 'Compte',
   accountHint: 'Connectez-vous pour synchroniser. C’est facultatif.',
   general: 'Général',
   language: 'Langue',

@@ -23,8 +23,7 @@ export const vehicleEditor: Translation<typeof source> = {
     hint: 'Vérifiez les règles locales',
   },
   highwayConsumption: 'Consommation à {{speed}}',
-  highwayConsumptionHint:
-    'Facultatif. Sans cette valeur, les estimations sur voie rapide sont trop optimistes.',
+  highwayConsumptionHint: 'Facultatif. Rend réalistes les estimations sur voie rapide.',
   charging: {
     title: 'Recharge',
     anyAcPlug: 'Toute prise AC',

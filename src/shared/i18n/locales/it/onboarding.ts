@@ -15,7 +15,7 @@ export const onboarding: Translation<typeof source> = {
   },
   location: {
     title: 'Parti da dove sei',
-    message: 'È facoltativo: puoi anche cercare la partenza.',
+    message: 'Facoltativo: puoi usare la ricerca.',
     origin: 'Non devi digitare la partenza',
     foreground: 'Solo con l’app aperta',
     allow: 'Usa la mia posizione',

@@ -23,8 +23,7 @@ export const vehicleEditor: Translation<typeof source> = {
     hint: 'Verifica le norme locali',
   },
   highwayConsumption: 'Consumo a {{speed}}',
-  highwayConsumptionHint:
-    'Facoltativo. Senza, le stime sulle strade veloci sono troppo ottimistiche.',
+  highwayConsumptionHint: 'Facoltativo. Rende realistiche le stime sulle strade veloci.',
   charging: {
     title: 'Ricarica',
     anyAcPlug: 'Qualsiasi presa AC',

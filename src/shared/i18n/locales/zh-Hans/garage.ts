@@ -5,7 +5,7 @@ export const garage: Translation<typeof source> = {
   add: '添加',
   empty: {
     title: '添加你的第一辆车',
-    message: '选择你的踏板车或摩托车，看看电量能带你走多远。',
+    message: '选择你的踏板车或摩托车，看看能骑多远。',
     action: '添加车辆',
   },
   customModel: {
@@ -16,15 +16,15 @@ export const garage: Translation<typeof source> = {
   capacity: '电池容量',
   editHint: '打开并编辑车辆',
   activate: '将{{name}}设为当前车辆',
-  isActive: '{{name}}是你的当前车辆',
+  isActive: '“{{name}}”是你的当前车辆',
   menu: {
     open: '{{name}}的更多选项',
     activate: '设为当前车辆',
     edit: '编辑',
   },
   deletion: {
-    title: '删除{{name}}？',
-    nextVehicle: '{{name}}将成为你的当前车辆。',
+    title: '删除“{{name}}”？',
+    nextVehicle: '“{{name}}”将成为你的当前车辆。',
     lastVehicle: '删除后需要先添加车辆才能继续规划。',
     trips_other: '{{count}} 个已保存的行程需要另选车辆。',
     permanent: '此操作无法撤销。',

@@ -2,7 +2,6 @@ import type { Translation } from '../../translation';
 import type { settings as source } from '../en/settings';
 
 export const settings: Translation<typeof source> = {
-  account: '账户',
   accountHint: '登录即可同步，也可以不登录。',
   general: '通用',
   language: '语言',

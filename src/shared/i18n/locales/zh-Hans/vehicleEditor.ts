@@ -23,7 +23,7 @@ export const vehicleEditor: Translation<typeof source> = {
     hint: '请确认当地法规',
   },
   highwayConsumption: '{{speed}} 时的能耗',
-  highwayConsumptionHint: '选填。不填时，快速路上的估算会偏乐观。',
+  highwayConsumptionHint: '选填。可让快速路上的估算更贴近实际。',
   charging: {
     title: '充电',
     anyAcPlug: '任意交流插头',
