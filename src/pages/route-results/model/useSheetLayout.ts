@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayoutHeight } from '@/shared/lib';
@@ -9,7 +9,8 @@ import type { ResultsView } from './useResultsView';
 /** The collapsed sheet above the action bar. The content fits at the default text size. */
 const SHEET_HEIGHTS = { standard: 404, withWarning: 474, recalculation: 374 };
 const TOOLBAR_HEIGHT = 52;
-const MIN_MAP_HEIGHT = 104;
+/** Measured from the status bar. On a small phone, the sliders need the chart more than the map. */
+const MIN_MAP_HEIGHTS = { loading: 156, overview: 156, recalculation: 40 };
 const MAP_LOGO_HEIGHT = 36;
 
 interface SheetLayout {
@@ -33,14 +34,15 @@ function getPreferredHeight(view: ResultsView): number {
 export function useSheetLayout(view: ResultsView): SheetLayout {
   const { top: statusBarHeight } = useSafeAreaInsets();
   const { height: pageHeight } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
   const [actionBarHeight, handleActionBarLayout] = useLayoutHeight();
   const [snapIndex, setSnapIndex] = useState(0);
 
   const mapTopInset = statusBarHeight + (view.mode === 'recalculation' ? 0 : TOOLBAR_HEIGHT);
   const expandedHeight = pageHeight - mapTopInset - MAP_LOGO_HEIGHT;
   const collapsedHeight = Math.min(
-    getPreferredHeight(view) + actionBarHeight,
-    pageHeight - mapTopInset - MIN_MAP_HEIGHT
+    getPreferredHeight(view) * Math.max(fontScale, 1) + actionBarHeight,
+    pageHeight - statusBarHeight - MIN_MAP_HEIGHTS[view.mode]
   );
   const snapPoints = useMemo(
     () => [collapsedHeight, expandedHeight],

@@ -14,9 +14,10 @@ import { getDisplayedArrivalPct } from '../model/displayedArrival';
 interface RouteTabProps {
   route: RouteOption;
   isSelected: boolean;
+  isNarrow: boolean;
 }
 
-export function RouteTab({ route, isSelected }: RouteTabProps): ReactElement {
+export function RouteTab({ route, isSelected, isNarrow }: RouteTabProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatPercent } = useFormatter();
   const { tone, icon } = STATUS_STYLES[route.status];
@@ -25,6 +26,7 @@ export function RouteTab({ route, isSelected }: RouteTabProps): ReactElement {
   const distance = formatDistance(route.distanceM, getCompactFractionDigits(route.distanceM)).text;
   const arrival = formatPercent(getDisplayedArrivalPct(route), 1).text;
   const status = t(`route.status.${route.status}`);
+  const isReachable = route.status !== 'unreachable';
 
   return (
     <Pressable
@@ -33,27 +35,23 @@ export function RouteTab({ route, isSelected }: RouteTabProps): ReactElement {
       aria-selected={isSelected}
       onPress={() => selectRoute(route.index)}
       className={clsx(
-        'min-h-14 min-w-[112px] grow justify-center gap-0.5 rounded-control border-2 px-2 py-1 active:opacity-70',
+        'min-h-14 grow justify-center gap-0.5 rounded-control border-2 py-1 active:opacity-70',
+        // The minimum width keeps the tabs equal while their text changes.
+        isNarrow ? 'min-w-[88px] items-center px-1' : 'min-w-[108px] px-2',
         isSelected ? 'border-primary bg-surface' : 'border-surface-variant bg-surface-variant'
       )}
     >
-      <View className="flex-row items-baseline justify-between gap-1.5">
+      <View className={isNarrow ? 'items-center' : 'flex-row items-baseline justify-between gap-1'}>
         <Text variant="bodyStrong">{duration}</Text>
         <Text variant="overline" color="textSecondary">
           {distance}
         </Text>
       </View>
       <View className="min-h-[18px] flex-row items-center gap-1">
-        <Icon name={icon} size={14} color={tone} />
-        {route.status === 'unreachable' ? (
-          <Text variant="overline" color={tone}>
-            {status}
-          </Text>
-        ) : (
-          <Text variant="footnoteStrong" color={tone}>
-            {arrival}
-          </Text>
-        )}
+        {(isReachable || !isNarrow) && <Icon name={icon} size={14} color={tone} />}
+        <Text variant={isReachable ? 'footnoteStrong' : 'overline'} color={tone}>
+          {isReachable ? arrival : status}
+        </Text>
       </View>
     </Pressable>
   );

@@ -16,8 +16,8 @@ export const results: Translation<typeof source> = {
     imperial: 'Akku leer bei Meile {{distance}}',
   },
   ridingOnly: '{{riding}} Fahrt · kein Ladestopp',
-  ridingAndCharging_one: '{{riding}} Fahrt · {{charging}} Laden, {{count}} Stopp',
-  ridingAndCharging_other: '{{riding}} Fahrt · {{charging}} Laden, {{count}} Stopps',
+  ridingAndCharging_one: '{{riding}} Fahrt · {{charging}} Laden, {{count}} Stopp',
+  ridingAndCharging_other: '{{riding}} Fahrt · {{charging}} Laden, {{count}} Stopps',
   statistics: {
     distance: 'Strecke',
     energy: 'Energie',

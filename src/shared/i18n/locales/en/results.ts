@@ -13,8 +13,8 @@ export const results = {
     imperial: 'Battery runs out at mile {{distance}}',
   },
   ridingOnly: '{{riding}} riding · no charging stop',
-  ridingAndCharging_one: '{{riding}} riding · {{charging}} charging, {{count}} stop',
-  ridingAndCharging_other: '{{riding}} riding · {{charging}} charging, {{count}} stops',
+  ridingAndCharging_one: '{{riding}} riding · {{charging}} charging, {{count}} stop',
+  ridingAndCharging_other: '{{riding}} riding · {{charging}} charging, {{count}} stops',
   statistics: {
     distance: 'Distance',
     energy: 'Energy',

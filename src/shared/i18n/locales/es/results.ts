@@ -16,8 +16,8 @@ export const results: Translation<typeof source> = {
     imperial: 'La batería se agota en la milla {{distance}}',
   },
   ridingOnly: '{{riding}} de marcha · sin cargar',
-  ridingAndCharging_one: '{{riding}} de marcha · {{charging}} de carga, {{count}} parada',
-  ridingAndCharging_other: '{{riding}} de marcha · {{charging}} de carga, {{count}} paradas',
+  ridingAndCharging_one: '{{riding}} de marcha · {{charging}} de carga, {{count}} parada',
+  ridingAndCharging_other: '{{riding}} de marcha · {{charging}} de carga, {{count}} paradas',
   statistics: {
     distance: 'Distancia',
     energy: 'Energía',

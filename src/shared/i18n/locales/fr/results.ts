@@ -17,8 +17,8 @@ export const results: Translation<typeof source> = {
     imperial: 'Batterie vide au mile {{distance}}',
   },
   ridingOnly: '{{riding}} de route · sans recharge',
-  ridingAndCharging_one: '{{riding}} de route · {{charging}} de recharge, {{count}} arrêt',
-  ridingAndCharging_other: '{{riding}} de route · {{charging}} de recharge, {{count}} arrêts',
+  ridingAndCharging_one: '{{riding}} de route · {{charging}} de recharge, {{count}} arrêt',
+  ridingAndCharging_other: '{{riding}} de route · {{charging}} de recharge, {{count}} arrêts',
   statistics: {
     distance: 'Distance',
     energy: 'Énergie',

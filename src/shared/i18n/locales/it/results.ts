@@ -16,8 +16,8 @@ export const results: Translation<typeof source> = {
     imperial: 'Batteria esaurita al miglio {{distance}}',
   },
   ridingOnly: '{{riding}} di guida · nessuna ricarica',
-  ridingAndCharging_one: '{{riding}} di guida · {{charging}} di ricarica, {{count}} sosta',
-  ridingAndCharging_other: '{{riding}} di guida · {{charging}} di ricarica, {{count}} soste',
+  ridingAndCharging_one: '{{riding}} di guida · {{charging}} di ricarica, {{count}} sosta',
+  ridingAndCharging_other: '{{riding}} di guida · {{charging}} di ricarica, {{count}} soste',
   statistics: {
     distance: 'Distanza',
     energy: 'Energia',

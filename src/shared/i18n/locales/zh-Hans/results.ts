@@ -16,7 +16,7 @@ export const results: Translation<typeof source> = {
     imperial: '电量在 {{distance}} 英里处耗尽',
   },
   ridingOnly: '骑行 {{riding}} · 途中不充电',
-  ridingAndCharging_other: '骑行 {{riding}} · 充电 {{count}} 次，{{charging}}',
+  ridingAndCharging_other: '骑行 {{riding}} · 充电 {{count}} 次，{{charging}}',
   statistics: {
     distance: '距离',
     energy: '耗电',
