@@ -17,6 +17,7 @@ export {
   getResults,
   subscribeToDraftReplacement,
   useDraft,
+  useDraftField,
   useResults,
 } from './model/draftStore';
 export { openTripAsDraft, saveDraftAsTrip, updateDraftTrip, useDraftTrip } from './model/draftTrip';

@@ -1,4 +1,5 @@
 export { type LocationFailure, useCurrentPlace } from './model/currentPlace';
+export { useIsPlanning } from './model/planningStore';
 export {
   closeVehiclePrompt,
   openSavedTrip,

@@ -51,6 +51,11 @@ export function useDraft(): TripDraft {
   return useDraftStore((state) => state.draft);
 }
 
+/** Unlike `useDraft`, this does not render its component on every step of a slider. */
+export function useDraftField<Key extends keyof TripDraft>(key: Key): TripDraft[Key] {
+  return useDraftStore((state) => state.draft[key]);
+}
+
 export function getResults(): TripResults | null {
   return useDraftStore.getState().results;
 }

@@ -21,6 +21,10 @@ export const IDLE_STATE: PlanningState = { status: 'idle' };
 
 export const usePlanningStore = create<PlanningState>(() => IDLE_STATE);
 
+export function useIsPlanning(): boolean {
+  return usePlanningStore((state) => state.status === 'loading');
+}
+
 function setPlanningState(state: PlanningState): void {
   usePlanningStore.setState(state, true);
 }

@@ -2,7 +2,8 @@ import { getSheetGeometry } from './sheetGeometry';
 
 const MEASUREMENTS = {
   availableHeight: 744,
-  fixedHeight: 190,
+  handleHeight: 20,
+  planBarHeight: 170,
   itineraryHeight: 100,
   chipsHeight: 50,
   optionsHeight: 360,
@@ -13,7 +14,11 @@ it('fits the collapsed sheet to its content', () => {
 });
 
 it('leaves part of the map visible above a long itinerary', () => {
-  expect(getSheetGeometry({ ...MEASUREMENTS, itineraryHeight: 640 }).collapsedHeight).toBe(580);
+  expect(getSheetGeometry({ ...MEASUREMENTS, itineraryHeight: 640 }).collapsedHeight).toBe(588);
+});
+
+it('hides what is below the screen or behind the fixed controls', () => {
+  expect(getSheetGeometry(MEASUREMENTS).hiddenHeights).toEqual([580, 170]);
 });
 
 it.each([

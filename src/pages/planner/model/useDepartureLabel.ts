@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/entities/preferences';
-import { useDraft } from '@/entities/trip';
+import { useDraftField } from '@/entities/trip';
 
 export function useDepartureLabel(): string {
   const { t } = useTranslation();
   const { formatDayLabel, formatTime } = useFormatter();
-  const { departureAt } = useDraft();
+  const departureAt = useDraftField('departureAt');
   if (departureAt === null) return t('planner.departure.now');
 
   const timeMs = Date.parse(departureAt);

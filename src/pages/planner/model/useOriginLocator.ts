@@ -1,7 +1,7 @@
 import type { Waypoint } from '@arrivolt/core';
 import { useCallback, useEffect, useState } from 'react';
 
-import { getDraft, setOrigin, useDraft } from '@/entities/trip';
+import { getDraft, setOrigin, useDraftField } from '@/entities/trip';
 import { type LocationFailure, useCurrentPlace } from '@/features/plan-trip';
 import { useDependencies } from '@/shared/dependencies';
 
@@ -24,7 +24,7 @@ interface FailedAttempt {
 export function useOriginLocator(): OriginLocator {
   const { location } = useDependencies();
   const { isLocating, findCurrentPlace } = useCurrentPlace();
-  const { origin } = useDraft();
+  const origin = useDraftField('origin');
   const [failedAttempt, setFailedAttempt] = useState<FailedAttempt | null>(null);
 
   const locateOrigin = useCallback(async () => {

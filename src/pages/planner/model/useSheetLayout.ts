@@ -1,21 +1,22 @@
 import { sumBy } from 'es-toolkit/math';
-import { useMemo, useState } from 'react';
+import { type RefObject, useMemo, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
+import type { FlatList } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { useDraft } from '@/entities/trip';
+import { useDraftField } from '@/entities/trip';
 import { useActiveVehicle } from '@/entities/vehicle';
 import { SHEET_HANDLE_HEIGHT } from '@/widgets/route-map';
 
 import { getSheetGeometry, type SheetGeometry } from './sheetGeometry';
+import type { StopItem } from './useStopDragging';
 
 export interface SheetLayout extends SheetGeometry {
   snapPoints: number[];
-  planBarHeight: number;
-  /** The part of the sheet below the screen, by which its scrolling content must be padded. */
-  hiddenHeight: number;
   isExpanded: boolean;
-  setIsExpanded: (isExpanded: boolean) => void;
+  listRef: RefObject<FlatList<StopItem> | null>;
+  handleSnap: (snapIndex: number) => void;
+  showOptions: () => void;
   /** Returns the `onLayout` of a section. A stop's row has the stop's id as `sectionKey`. */
   measureSection: (sectionKey: string) => (event: LayoutChangeEvent) => void;
 }
@@ -23,8 +24,9 @@ export interface SheetLayout extends SheetGeometry {
 /** Sizes the collapsed sheet to its content, so that the map gets all the remaining space. */
 export function useSheetLayout(topInset: number): SheetLayout {
   const frame = useSafeAreaFrame();
-  const { stops } = useDraft();
+  const stops = useDraftField('stops');
   const hasVehicle = useActiveVehicle() !== null;
+  const listRef = useRef<FlatList<StopItem>>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const [heights, setHeights] = useState<Record<string, number>>({});
 
@@ -40,10 +42,11 @@ export function useSheetLayout(topInset: number): SheetLayout {
   const itineraryKeys = ['header', ...stops.map((stop) => stop.id), 'actions'];
   const geometry = getSheetGeometry({
     availableHeight: frame.height - topInset,
-    fixedHeight: SHEET_HANDLE_HEIGHT + getHeight('planBar'),
+    handleHeight: SHEET_HANDLE_HEIGHT,
     itineraryHeight: hasVehicle ? sumBy(itineraryKeys, getHeight) : getHeight('emptyGarage'),
     chipsHeight: hasVehicle ? getHeight('chips') : 0,
     optionsHeight: getHeight('options'),
+    planBarHeight: getHeight('planBar'),
   });
   const { collapsedHeight, expandedHeight } = geometry;
   const snapPoints = useMemo(
@@ -51,13 +54,23 @@ export function useSheetLayout(topInset: number): SheetLayout {
     [collapsedHeight, expandedHeight]
   );
 
+  function handleSnap(snapIndex: number): void {
+    if (isExpanded && snapIndex === 0) listRef.current?.scrollToOffset({ offset: 0 });
+    setIsExpanded(snapIndex === 1);
+  }
+
+  function showOptions(): void {
+    setIsExpanded(true);
+    listRef.current?.scrollToOffset({ offset: geometry.optionsOffset });
+  }
+
   return {
     ...geometry,
     snapPoints,
-    planBarHeight: getHeight('planBar'),
-    hiddenHeight: isExpanded ? 0 : expandedHeight - collapsedHeight,
     isExpanded,
-    setIsExpanded,
+    listRef,
+    handleSnap,
+    showOptions,
     measureSection: (sectionKey) => (event) =>
       storeHeight(sectionKey, event.nativeEvent.layout.height),
   };

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { getDraftWaypoints, getSelectedRoute, useDraft, useResults } from '@/entities/trip';
+import { getDraftWaypoints, getSelectedRoute, useDraftField, useResults } from '@/entities/trip';
 import { useAreResultsOutdated } from '@/features/plan-trip';
 import { RouteMap } from '@/widgets/route-map';
 
@@ -11,7 +11,8 @@ interface DraftMapProps {
 
 /** Draws the selected route only while it still belongs to the draft. */
 export function DraftMap(insets: DraftMapProps): ReactElement {
-  const { origin, stops } = useDraft();
+  const origin = useDraftField('origin');
+  const stops = useDraftField('stops');
   const results = useResults();
   const areResultsOutdated = useAreResultsOutdated();
   const waypoints = useMemo(() => getDraftWaypoints({ origin, stops }), [origin, stops]);

@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 
 import { VehicleIcon } from '@/entities/vehicle';
 import { useAppNavigation } from '@/shared/navigation';
 import { Button, EmptyState, OfflineBanner } from '@/shared/ui';
 
-import type { SheetLayout } from '../model/useSheetLayout';
-
-export function EmptyGarage({ sheet }: { sheet: SheetLayout }): ReactElement {
+export function EmptyGarage({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <ScrollView contentContainerStyle={{ paddingBottom: sheet.hiddenHeight }}>
-      <View className="pb-2" onLayout={sheet.measureSection('emptyGarage')}>
-        <OfflineBanner className="mx-4" />
+    <ScrollView>
+      <View className="-mt-2" onLayout={onLayout}>
+        <OfflineBanner className="mx-4 mt-2" />
         <EmptyState
           picture={<VehicleIcon type="scooter" size={64} shape="circle" />}
           title={t('planner.emptyGarage.title')}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { startNewTrip, useDraft, useDraftTrip, useResults } from '@/entities/trip';
+import { startNewTrip, useDraftField, useDraftTrip, useResults } from '@/entities/trip';
 import { Dialog, Overlay } from '@/shared/ui';
 
 import { useDraftDefaults } from '../model/useDraftDefaults';
@@ -11,7 +11,7 @@ import { FloatingPill } from './FloatingPill';
 export function NewTripButton(): ReactElement | null {
   const { t } = useTranslation();
   const defaults = useDraftDefaults();
-  const hasStops = useDraft().stops.length > 0;
+  const hasStops = useDraftField('stops').length > 0;
   const results = useResults();
   const { trip, hasChanges } = useDraftTrip();
   const [isConfirming, setIsConfirming] = useState(false);

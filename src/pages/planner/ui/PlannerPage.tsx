@@ -14,7 +14,9 @@ import { DraftMap } from './DraftMap';
 import { EmptyGarage } from './EmptyGarage';
 import { Itinerary } from './itinerary/Itinerary';
 import { NewTripButton } from './NewTripButton';
+import { SummaryChips } from './options/SummaryChips';
 import { PlanBar } from './PlanBar';
+import { SheetViewport } from './SheetViewport';
 import { VehicleChip } from './VehicleChip';
 
 const TOP_BAR_HEIGHT = 52;
@@ -26,6 +28,7 @@ export function PlannerPage(): ReactElement {
   const locator = useOriginLocator();
   const topInset = insets.top + TOP_BAR_HEIGHT;
   const sheet = useSheetLayout(topInset);
+  const showsSummary = vehicle !== null && !sheet.isExpanded;
   useDraftLifecycle();
 
   return (
@@ -44,7 +47,7 @@ export function PlannerPage(): ReactElement {
           <NewTripButton />
         </View>
       )}
-      {vehicle && !sheet.isExpanded && (
+      {showsSummary && (
         <View className="absolute right-4 pb-3" style={{ bottom: sheet.collapsedHeight }}>
           <IconButton
             icon="crosshairs-gps"
@@ -58,13 +61,25 @@ export function PlannerPage(): ReactElement {
       <MapSheet
         snapPoints={sheet.snapPoints}
         index={sheet.isExpanded ? 1 : 0}
-        onChange={(index) => sheet.setIsExpanded(index === 1)}
+        onChange={sheet.handleSnap}
       >
-        <View className="flex-1" style={{ marginBottom: sheet.planBarHeight }}>
-          {vehicle ? <Itinerary sheet={sheet} locator={locator} /> : <EmptyGarage sheet={sheet} />}
-        </View>
+        <SheetViewport hiddenHeights={sheet.hiddenHeights}>
+          {vehicle ? (
+            <Itinerary sheet={sheet} locator={locator} />
+          ) : (
+            <EmptyGarage onLayout={sheet.measureSection('emptyGarage')} />
+          )}
+        </SheetViewport>
       </MapSheet>
-      <PlanBar onLayout={sheet.measureSection('planBar')} />
+      <View className="absolute inset-x-0 bottom-0 bg-surface">
+        {showsSummary && (
+          <SummaryChips
+            onShowOptions={sheet.showOptions}
+            onLayout={sheet.measureSection('chips')}
+          />
+        )}
+        <PlanBar onLayout={sheet.measureSection('planBar')} />
+      </View>
     </View>
   );
 }

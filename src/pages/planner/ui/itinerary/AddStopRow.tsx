@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { addStop, useDraft } from '@/entities/trip';
+import { addStop, useDraftField } from '@/entities/trip';
 import { useAppNavigation } from '@/shared/navigation';
 import { Divider, Icon, Text } from '@/shared/ui';
 
 function AddButtons(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { origin, stops } = useDraft();
+  const origin = useDraftField('origin');
+  const stops = useDraftField('stops');
   const canReturn =
     origin !== null && findRepeatedWaypointIndex([origin, ...stops, origin]) === null;
   return (
@@ -45,7 +46,7 @@ function AddButtons(): ReactElement {
 
 export function AddStopRow(): ReactElement {
   const { t } = useTranslation();
-  const isFull = useDraft().stops.length === MAX_STOP_COUNT;
+  const isFull = useDraftField('stops').length === MAX_STOP_COUNT;
   return (
     <View className="rounded-b-card border-x border-b border-border px-3.5">
       <Divider />

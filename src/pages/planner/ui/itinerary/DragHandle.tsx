@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, Pressable } from 'react-native';
 
-import { useDraft } from '@/entities/trip';
+import { useDraftField } from '@/entities/trip';
 import { Icon } from '@/shared/ui';
 
 import { reorderStop } from '../../model/stopActions';
@@ -15,7 +15,7 @@ interface DragHandleProps {
 
 export function DragHandle({ label, index, onDragStart }: DragHandleProps): ReactElement {
   const { t } = useTranslation();
-  const stopCount = useDraft().stops.length;
+  const stopCount = useDraftField('stops').length;
   const moves = [
     { name: 'moveUp', label: t('planner.stop.moveUp'), toIndex: index - 1 },
     { name: 'moveDown', label: t('planner.stop.moveDown'), toIndex: index + 1 },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/entities/preferences';
-import { setDepartureAt, useDraft } from '@/entities/trip';
+import { setDepartureAt, useDraftField } from '@/entities/trip';
 import { Chip, Divider, OptionRow, Overlay, SheetPanel, Text } from '@/shared/ui';
 
 import { listDepartureDays } from '../../model/departureTimes';
@@ -13,7 +13,7 @@ import { HourGrid } from './HourGrid';
 export function DeparturePicker({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { formatDayLabel } = useFormatter();
-  const { departureAt } = useDraft();
+  const departureAt = useDraftField('departureAt');
   const departureMs = departureAt === null ? null : Date.parse(departureAt);
   const [days] = useState(() => listDepartureDays(Date.now()));
   const [selectedDay, setSelectedDay] = useState(

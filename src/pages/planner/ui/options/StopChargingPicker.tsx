@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WaypointBadge } from '@/entities/route';
-import { setChargeTarget, useDraft } from '@/entities/trip';
+import { setChargeTarget, useDraftField } from '@/entities/trip';
 import { ChargeTargetDialog } from '@/features/edit-charge-target';
 import { ActionRow, Overlay, SheetPanel, Text } from '@/shared/ui';
 
@@ -25,7 +25,7 @@ function StopOption({ stop, onPress }: { stop: Waypoint; onPress: () => void }):
 /** Asks for a stop, then for its charge target. */
 export function StopChargingPicker({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { stops } = useDraft();
+  const stops = useDraftField('stops');
   const [selectedStop, setSelectedStop] = useState<Waypoint | null>(null);
   return (
     <Overlay onClose={onClose}>

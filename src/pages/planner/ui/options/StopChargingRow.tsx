@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDraft } from '@/entities/trip';
+import { useDraftField } from '@/entities/trip';
 import { ActionRow } from '@/shared/ui';
 
 import { StopChargingPicker } from './StopChargingPicker';
 
 export function StopChargingRow(): ReactElement {
   const { t } = useTranslation();
-  const { stops } = useDraft();
+  const stops = useDraftField('stops');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>

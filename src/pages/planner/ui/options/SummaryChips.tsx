@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, ScrollView, View, type ViewProps } from 'react-native';
 
 import { useFormatter } from '@/entities/preferences';
 import { setAutoCharge, useDraft } from '@/entities/trip';
@@ -8,15 +8,23 @@ import { Chip, IconTile } from '@/shared/ui';
 
 import { useDepartureLabel } from '../../model/useDepartureLabel';
 
-export function SummaryChips({ onShowOptions }: { onShowOptions: () => void }): ReactElement {
+interface SummaryChipsProps extends Pick<ViewProps, 'onLayout'> {
+  onShowOptions: () => void;
+}
+
+export function SummaryChips({ onShowOptions, onLayout }: SummaryChipsProps): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const draft = useDraft();
   const departureLabel = useDepartureLabel();
   const startCharge = formatPercent(draft.startChargePct).text;
   return (
-    <View className="flex-row items-start pt-2">
-      <View className="flex-1 flex-row flex-wrap gap-x-1">
+    <View className="flex-row items-center pr-4 pt-2" onLayout={onLayout}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-1 pl-4"
+      >
         <Chip
           icon="battery-80"
           iconColor="successGraphic"
@@ -24,6 +32,9 @@ export function SummaryChips({ onShowOptions }: { onShowOptions: () => void }): 
           accessibilityLabel={t('planner.chips.startCharge', { value: startCharge })}
           onPress={onShowOptions}
         />
+        {draft.departureAt !== null && (
+          <Chip icon="clock-outline" label={departureLabel} onPress={onShowOptions} />
+        )}
         <Chip
           label={t('planner.chips.reserve', { value: formatPercent(draft.reservePct).text })}
           onPress={onShowOptions}
@@ -34,18 +45,15 @@ export function SummaryChips({ onShowOptions }: { onShowOptions: () => void }): 
           isSelected={draft.autoCharge}
           onPress={() => setAutoCharge(!draft.autoCharge)}
         />
-        {draft.departureAt !== null && (
-          <Chip icon="clock-outline" label={departureLabel} onPress={onShowOptions} />
-        )}
         {draft.avoidMotorways && (
           <Chip icon="highway" label={t('planner.chips.noMotorways')} onPress={onShowOptions} />
         )}
-      </View>
+      </ScrollView>
       <Pressable
         role="button"
         aria-label={t('planner.chips.allOptions')}
         onPress={onShowOptions}
-        className="-ml-2 h-11 w-11 items-end justify-center active:opacity-60"
+        className="-ml-1.5 h-11 w-11 items-end justify-center active:opacity-60"
       >
         <IconTile icon="tune-variant" tone="neutral" size={34} shape="circle" />
       </Pressable>

@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { setAutoCharge, setAvoidMotorways, setExcludedChargerIds, useDraft } from '@/entities/trip';
+import {
+  setAutoCharge,
+  setAvoidMotorways,
+  setExcludedChargerIds,
+  useDraftField,
+} from '@/entities/trip';
 import { useActiveVehicle } from '@/entities/vehicle';
 import { BatterySliders } from '@/features/plan-trip';
 import { Chip, Divider, RowContent, SwitchRow } from '@/shared/ui';
@@ -12,7 +17,9 @@ import { StopChargingRow } from './StopChargingRow';
 
 export function TripOptions(): ReactElement {
   const { t } = useTranslation();
-  const { avoidMotorways, autoCharge, excludedChargerIds } = useDraft();
+  const avoidMotorways = useDraftField('avoidMotorways');
+  const autoCharge = useDraftField('autoCharge');
+  const excludedChargerIds = useDraftField('excludedChargerIds');
   const vehicle = useActiveVehicle();
   return (
     <View className="pt-4">

@@ -1,0 +1,105 @@
+import { expect, test } from '@playwright/test';
+
+import {
+  createDailyScooter,
+  createDemoWaypoints,
+  getDemoPlace,
+  TEN_STOP_TOUR,
+} from '../factories/demoTrip';
+import { createDraftEntries } from '../support/tripEntries';
+import { getButton, getVisibleText, openApp, tapButton } from './support/app';
+import { choosePlace } from './support/placeSearch';
+import { dragByTouch } from './support/touch';
+
+const ROW_HEIGHT = 53;
+
+async function openPlanner(page, placeNames) {
+  const storageEntries = createDraftEntries({ waypoints: createDemoWaypoints(placeNames) });
+  await openApp(page, { vehicles: [createDailyScooter()], storageEntries });
+  await expect(getButton(page, 'Start: Verona')).toBeInViewport();
+}
+
+function getRouteTabs(page) {
+  return page.getByRole('tab', { name: /^Route \d/ });
+}
+
+test('plans Verona, Lazise and Riva del Garda from search, with three alternatives', async ({
+  page,
+}) => {
+  await openApp(page, { vehicles: [createDailyScooter()], path: '/?location=denied' });
+
+  await tapButton(page, 'Choose starting point');
+  await choosePlace(page, 'Verona');
+  await tapButton(page, 'Add stop');
+  await choosePlace(page, 'Lazise');
+  await tapButton(page, 'Add stop');
+  await choosePlace(page, 'Riva del Garda');
+  await tapButton(page, 'Plan');
+
+  await expect(getRouteTabs(page)).toHaveCount(3);
+  await expect(getVisibleText(page, 'Arrive in Riva del Garda')).toBeVisible();
+});
+
+test('check 6: dragging the second stop above the first clears the results and changes the first leg', async ({
+  page,
+}) => {
+  const resultCard = page.getByRole('button', { name: /planned today/ });
+  await openPlanner(page, ['Verona', 'Lazise', 'Garda']);
+  await tapButton(page, 'Plan');
+  await getRouteTabs(page).first().waitFor();
+  await tapButton(page, 'Back');
+  await resultCard.waitFor();
+
+  await dragByTouch(getButton(page, 'Reorder Garda'), { deltaY: -ROW_HEIGHT });
+
+  await expect(getButton(page, 'Stop 1: Garda')).toBeVisible();
+  await expect(resultCard).toBeHidden();
+  const routeRequest = page.waitForRequest((request) => request.url().endsWith('/route'));
+  await tapButton(page, 'Plan');
+  const { lat, lng } = getDemoPlace('Garda');
+  expect((await routeRequest).postDataJSON().waypoints[1]).toEqual({ lat, lng });
+});
+
+test('puts a dragged stop back when it would follow the same place', async ({ page }) => {
+  await openPlanner(page, ['Verona', 'Lazise', 'Verona']);
+  const returnStop = getButton(page, 'Stop 2: Verona');
+  await returnStop.tap({ trial: true });
+  const initialBox = await returnStop.boundingBox();
+
+  await dragByTouch(getButton(page, 'Reorder Verona'), { deltaY: -ROW_HEIGHT });
+
+  await expect(getVisibleText(page, 'The same place can’t come twice in a row.')).toBeVisible();
+  await expect.poll(() => returnStop.boundingBox()).toEqual(initialBox);
+});
+
+test('scrolls the last of 10 stops clear of the fixed controls', async ({ page }) => {
+  await openPlanner(page, TEN_STOP_TOUR);
+
+  await dragByTouch(getButton(page, 'Stop 5: Gargnano'), { deltaY: -6 * ROW_HEIGHT });
+
+  const stopBox = await page.getByRole('button', { name: /^Stop 10:/ }).boundingBox();
+  const controlBox = await getButton(page, 'Trip options').boundingBox();
+  expect(stopBox.y + stopBox.height).toBeLessThan(controlBox.y);
+});
+
+test('reorders the last of 10 stops in a scrolled list', async ({ page }) => {
+  await openPlanner(page, TEN_STOP_TOUR);
+  await dragByTouch(getButton(page, 'Stop 5: Gargnano'), { deltaY: -6 * ROW_HEIGHT });
+
+  await dragByTouch(getButton(page, "Reorder Sant'Ambrogio di Valpolicella"), {
+    deltaY: -2 * ROW_HEIGHT,
+  });
+
+  await expect(getButton(page, "Stop 8: Sant'Ambrogio di Valpolicella")).toBeVisible();
+});
+
+test('scrolls the list while a dragged stop is held at its edge', async ({ page }) => {
+  await openPlanner(page, TEN_STOP_TOUR);
+
+  await dragByTouch(getButton(page, 'Reorder Salò'), {
+    deltaY: 2.7 * ROW_HEIGHT,
+    beforeRelease: () => expect(getButton(page, 'Stop 2: Sirmione')).not.toBeInViewport(),
+  });
+
+  await expect(page.getByRole('button', { name: /^Stop (9|10): Salò/ })).toBeVisible();
+});
