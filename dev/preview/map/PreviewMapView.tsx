@@ -8,15 +8,17 @@ import {
   projectCoordinate,
   unprojectPoint,
   useMapSize,
+  useStaticMarkers,
   type Viewport,
 } from '@/shared/map';
 import { useColors } from '@/shared/theme';
 
 import { demoRegion } from '../../demo-region';
 import { BaseMap } from './BaseMap';
+import { CaptionLayer } from './CaptionLayer';
 import { Grid } from './Grid';
 import { LineLayer } from './LineLayer';
-import { MarkerLayer } from './MarkerLayer';
+import { PreviewMarker } from './PreviewMarker';
 import { usePanZoom } from './usePanZoom';
 
 const DEMO_REGION_MARGIN_M = 40_000;
@@ -31,6 +33,7 @@ export function PreviewMapView({
   onGestureEnd,
 }: MapViewProps): ReactElement {
   const colors = useColors();
+  const staticMarkers = useStaticMarkers(markers);
   const svgRef = useRef<SVGSVGElement>(null);
   const [{ width, height }, handleLayout] = useMapSize();
   const centerPoint = { x: width / 2, y: (topInset + height - bottomInset) / 2 };
@@ -47,6 +50,8 @@ export function PreviewMapView({
     [transform, width]
   );
   const zoom = convertScaleToZoom(transform.k);
+  // Fewer town names keep a route clear.
+  const townZoom = lines.length > 0 ? zoom - 1 : zoom;
   const center = unprojectPoint({
     x: transform.invertX(centerPoint.x),
     y: transform.invertY(centerPoint.y),
@@ -74,7 +79,17 @@ export function PreviewMapView({
         <BaseMap viewport={viewport} zoom={zoom} />
         <LineLayer lines={lines} viewport={viewport} />
       </svg>
-      <MarkerLayer markers={markers} viewport={viewport} zoom={zoom} topInset={topInset} />
+      <View style={{ position: 'absolute', pointerEvents: 'none' }}>
+        <CaptionLayer
+          markers={staticMarkers}
+          viewport={viewport}
+          zoom={townZoom}
+          topInset={topInset}
+        />
+        {markers.map((marker) => (
+          <PreviewMarker key={marker.id} marker={marker} viewport={viewport} />
+        ))}
+      </View>
     </View>
   );
 }

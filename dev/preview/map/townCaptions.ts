@@ -4,7 +4,7 @@ import type { Caption, MapMarker } from '@/shared/map';
 
 import { demoRegion } from '../../demo-region';
 
-const MIN_ZOOM_BY_LABEL_RANK: Record<number, number> = { 1: 0, 2: 8, 3: 9.5, 4: 10.5 };
+const MIN_ZOOM_BY_LABEL_RANK: Record<number, number> = { 1: 0, 2: 8.3, 3: 9.5, 4: 10.5 };
 /** A marker this close to a town already names it. */
 const MARKER_RADIUS_M = 2000;
 const QUALIFIER_PATTERN = / (del|di|sul) .*/;

@@ -18,7 +18,7 @@ interface PanZoomOptions extends Pick<MapViewProps, 'camera' | 'onGestureEnd'> {
 
 type ZoomEvent = D3ZoomEvent<SVGSVGElement, unknown>;
 
-const DEMO_REGION_CAMERA = { center: { lat: 45.7, lng: 10.85 }, zoom: 8.7 };
+const DEMO_REGION_CAMERA = { center: { lat: 45.68, lng: 10.85 }, zoom: 9.3 };
 const SCALE_EXTENT: [number, number] = [convertZoomToScale(3), convertZoomToScale(17)];
 
 function createTransform({ center, zoom }: MapCamera, centerPoint: Point): ZoomTransform {
@@ -40,7 +40,6 @@ export function usePanZoom(
   const [behavior] = useState(() => createZoom<SVGSVGElement, unknown>().scaleExtent(SCALE_EXTENT));
 
   const handleEnd = useEffectEvent((event: ZoomEvent) => {
-    if (!event.sourceEvent) return;
     const [x, y] = event.transform.invert([centerPoint.x, centerPoint.y]);
     onGestureEnd(unprojectPoint({ x, y }));
   });
@@ -52,9 +51,16 @@ export function usePanZoom(
 
   useLayoutEffect(() => {
     if (!svgRef.current) return;
+    let startTransform = zoomIdentity;
     behavior
+      .on('start', (event: ZoomEvent) => {
+        startTransform = event.transform;
+      })
       .on('zoom', (event: ZoomEvent) => setTransform(event.transform))
-      .on('end', (event: ZoomEvent) => handleEnd(event));
+      .on('end', (event: ZoomEvent) => {
+        // A tap and a camera change also end with this event.
+        if (event.sourceEvent && event.transform !== startTransform) handleEnd(event);
+      });
     select(svgRef.current).call(behavior);
     moveCamera(DEMO_REGION_CAMERA);
   }, [behavior, svgRef]);

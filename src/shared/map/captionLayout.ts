@@ -75,10 +75,9 @@ export function positionCaptions(
   markers: readonly MapMarker[],
   { width, getScreenPoint }: Viewport
 ): PositionedCaption[] {
-  // Captions would flicker if they gave way to the moving cursor.
-  const occupiedFrames = markers
-    .filter(({ kind }) => kind !== 'cursor')
-    .map((marker) => offsetFrame(getMarkerFrame(marker), getScreenPoint(marker.coordinate)));
+  const occupiedFrames = markers.map((marker) =>
+    offsetFrame(getMarkerFrame(marker), getScreenPoint(marker.coordinate))
+  );
   const positionedCaptions: PositionedCaption[] = [];
 
   for (const caption of captions) {

@@ -19,3 +19,4 @@ export {
   unprojectPoint,
 } from './mercator';
 export { useMapSize } from './useMapSize';
+export { useStaticMarkers } from './useStaticMarkers';

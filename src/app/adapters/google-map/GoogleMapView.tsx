@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { type MapCamera, type MapViewProps, useMapSize } from '@/shared/map';
+import { type MapCamera, type MapViewProps, useMapSize, useStaticMarkers } from '@/shared/map';
 import { useColors } from '@/shared/theme';
 
-import { convertToGoogleCamera, createViewport } from './googleCamera';
+import { convertToGoogleCamera } from './googleCamera';
+import { GoogleCaptions } from './GoogleCaptions';
 import { GoogleLine } from './GoogleLine';
-import { GoogleMarkers } from './GoogleMarkers';
+import { GoogleMarker } from './GoogleMarker';
 import { createMapStyle } from './mapStyle';
 
 const EUROPE_CAMERA: MapCamera = { center: { lat: 47, lng: 8 }, zoom: 3.8 };
@@ -25,6 +26,7 @@ export function GoogleMapView({
   const colors = useColors();
   const mapStyle = useMemo(() => createMapStyle(colors), [colors]);
   const isMotionReduced = useReducedMotion();
+  const staticMarkers = useStaticMarkers(markers);
   const mapRef = useRef<MapView>(null);
   const [{ width }, handleLayout] = useMapSize();
   const [isReady, setIsReady] = useState(false);
@@ -72,7 +74,10 @@ export function GoogleMapView({
       {lines.map((line) => (
         <GoogleLine key={line.id} line={line} />
       ))}
-      <GoogleMarkers markers={markers} viewport={createViewport(restingCamera, width)} />
+      <GoogleCaptions markers={staticMarkers} camera={restingCamera} mapWidth={width} />
+      {markers.map((marker) => (
+        <GoogleMarker key={marker.id} marker={marker} />
+      ))}
     </MapView>
   );
 }

@@ -5,6 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { shadows } from '@/shared/theme';
 
+import { InitialSnap } from './InitialSnap';
 import { HANDLE_OVERHANG, SheetHandle } from './SheetHandle';
 
 interface MapSheetProps extends Omit<BottomSheetProps, 'snapPoints' | 'topInset'> {
@@ -24,7 +25,12 @@ function SheetBackground(): ReactElement {
 }
 
 /** The sheet over a full-screen map. Only its handle drags it, so its content keeps its gestures. */
-export function MapSheet({ snapPoints, ...sheetProps }: MapSheetProps): ReactElement {
+export function MapSheet({
+  snapPoints,
+  index = 0,
+  children,
+  ...sheetProps
+}: MapSheetProps): ReactElement {
   // Without an initial container height, the sheet can mount off screen on Reanimated 4.
   const containerLayoutState = useSharedValue({
     height: useWindowDimensions().height,
@@ -46,7 +52,11 @@ export function MapSheet({ snapPoints, ...sheetProps }: MapSheetProps): ReactEle
       snapPoints={outerSnapPoints}
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
+      index={index}
       {...sheetProps}
-    />
+    >
+      <InitialSnap index={index} />
+      {children}
+    </BottomSheet>
   );
 }
