@@ -46,8 +46,8 @@ export function parseCoordinate(text: string, language: Language): ParsedCoordin
   const normalizedText = normalizeText(text);
   const [, first, second] =
     PAIR_PATTERNS.map((pattern) => pattern.exec(normalizedText)).find(Boolean) ?? [];
-  // Two bare integers, such as "114 55", are more likely a postcode.
-  if (!first || !second || /^\d+$/.test(first + second)) return null;
+  // Two integers are more likely a postcode ("114 55") or road numbers ("E45 N12").
+  if (!first || !second || !/[.,°]/.test(first + second)) return null;
 
   const isLongitudeFirst = /[EWO]/.test(first);
   const [latitude, longitude] = isLongitudeFirst ? [second, first] : [first, second];

@@ -8,14 +8,13 @@ import { type PlaceTarget, useAppNavigation } from '@/shared/navigation';
 
 import { addRecentPlace } from './recentPlaces';
 
-export type SelectionError = WaypointError | LocationFailure;
-
 interface PlaceSelection {
-  error: SelectionError | null;
+  waypointError: WaypointError | null;
+  locationFailure: LocationFailure | null;
   isLocating: boolean;
   selectPlace: (place: Place) => void;
   selectCurrentPlace: () => Promise<void>;
-  clearError: () => void;
+  clearErrors: () => void;
 }
 
 function assignPlace(
@@ -37,25 +36,38 @@ function assignPlace(
 export function usePlaceSelection(target: PlaceTarget): PlaceSelection {
   const navigation = useAppNavigation();
   const { isLocating, findCurrentPlace } = useCurrentPlace();
-  const [error, setError] = useState<SelectionError | null>(null);
+  const [waypointError, setWaypointError] = useState<WaypointError | null>(null);
+  const [locationFailure, setLocationFailure] = useState<LocationFailure | null>(null);
+
+  function clearErrors(): void {
+    setWaypointError(null);
+    setLocationFailure(null);
+  }
 
   function selectPlace(place: Place, { isCurrentLocation = false } = {}): void {
     // Ignores a second tap, and a position that arrives after the rider has left.
     if (!navigation.isFocused()) return;
-    const waypointError = assignPlace(target, place, isCurrentLocation);
-    setError(waypointError);
-    if (waypointError) return;
+    const error = assignPlace(target, place, isCurrentLocation);
+    setWaypointError(error);
+    if (error) return;
     if (!isCurrentLocation) void addRecentPlace(place);
     Keyboard.dismiss();
     navigation.popTo('Tabs', { screen: 'Planner' });
   }
 
   async function selectCurrentPlace(): Promise<void> {
-    setError(null);
+    clearErrors();
     const result = await findCurrentPlace();
     if (result.status === 'found') selectPlace(result.place, { isCurrentLocation: true });
-    else setError(result.status);
+    else setLocationFailure(result.status);
   }
 
-  return { error, isLocating, selectPlace, selectCurrentPlace, clearError: () => setError(null) };
+  return {
+    waypointError,
+    locationFailure,
+    isLocating,
+    selectPlace,
+    selectCurrentPlace,
+    clearErrors,
+  };
 }

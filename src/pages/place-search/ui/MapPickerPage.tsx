@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getDraft } from '@/entities/trip';
+import { getDraftWaypoints, useDraft } from '@/entities/trip';
 import { useDependencies } from '@/shared/dependencies';
 import { useLayoutHeight } from '@/shared/lib';
 import type { PageProps } from '@/shared/navigation';
 import { shadows } from '@/shared/theme';
 import { BackButton, Text } from '@/shared/ui';
+import { createWaypointMarkers } from '@/widgets/route-map';
 
 import { getPickerCamera } from '../model/pickerCamera';
 import { usePlaceSelection } from '../model/usePlaceSelection';
 import { CenterPin } from './CenterPin';
 import { EmptyPanel, PlacePanel } from './PickerPanel';
-import { SelectionErrorBanner } from './SelectionErrorBanner';
+import { WaypointErrorBanner } from './WaypointErrorBanner';
 
 const ESTIMATED_PANEL_HEIGHT = 190;
 
@@ -24,9 +25,10 @@ export function MapPickerPage({ route }: PageProps<'MapPicker'>): ReactElement {
   const { t } = useTranslation();
   const { MapView } = useDependencies();
   const insets = useSafeAreaInsets();
-  const { error, selectPlace, clearError } = usePlaceSelection(target);
+  const { waypointError, selectPlace, clearErrors } = usePlaceSelection(target);
   const [panelHeight, handlePanelLayout] = useLayoutHeight(ESTIMATED_PANEL_HEIGHT);
-  const [initialCamera] = useState(() => getPickerCamera(getDraft(), target));
+  const draft = useDraft();
+  const [initialCamera] = useState(() => getPickerCamera(draft, target));
   const [pannedCenter, setPannedCenter] = useState<Coordinate | null>(null);
   const center = pannedCenter ?? initialCamera?.center;
 
@@ -34,13 +36,13 @@ export function MapPickerPage({ route }: PageProps<'MapPicker'>): ReactElement {
     <View className="flex-1 bg-map-land">
       <MapView
         camera={pannedCenter ? null : initialCamera}
-        markers={[]}
+        markers={createWaypointMarkers(getDraftWaypoints(draft), t)}
         lines={[]}
         topInset={insets.top}
         bottomInset={panelHeight}
         onGestureEnd={(nextCenter) => {
           setPannedCenter(nextCenter);
-          clearError();
+          clearErrors();
         }}
       />
       <View
@@ -61,7 +63,7 @@ export function MapPickerPage({ route }: PageProps<'MapPicker'>): ReactElement {
             </Text>
           </View>
         </View>
-        {error && <SelectionErrorBanner error={error} />}
+        <WaypointErrorBanner error={waypointError} />
       </View>
       <View className="absolute inset-x-0 bottom-0" onLayout={handlePanelLayout}>
         {center ? <PlacePanel center={center} onSelect={selectPlace} /> : <EmptyPanel />}

@@ -4,6 +4,7 @@ import { ActivityIndicator, Keyboard, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LocationFailureBanner } from '@/features/plan-trip';
 import { useIsOffline } from '@/shared/api';
 import { useBottomInset } from '@/shared/lib';
 import type { PageProps } from '@/shared/navigation';
@@ -12,8 +13,8 @@ import { BackButton, Chip, Icon, OfflineBanner, SearchField } from '@/shared/ui'
 
 import { useIsSearching } from '../model/usePlaceSearch';
 import { usePlaceSelection } from '../model/usePlaceSelection';
-import { SelectionErrorBanner } from './SelectionErrorBanner';
 import { Suggestions } from './Suggestions';
+import { WaypointErrorBanner } from './WaypointErrorBanner';
 
 function SearchIndicator(): ReactElement {
   const { t } = useTranslation();
@@ -55,13 +56,13 @@ export function PlaceSearchPage({ navigation, route }: PageProps<'PlaceSearch'>)
               value={text}
               onChangeText={(nextText) => {
                 setText(nextText);
-                selection.clearError();
+                selection.clearErrors();
               }}
             />
           </View>
         </View>
         <OfflineBanner />
-        {selection.error && <SelectionErrorBanner error={selection.error} />}
+        <WaypointErrorBanner error={selection.waypointError} />
       </View>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <ScrollView keyboardShouldPersistTaps="handled">
@@ -85,6 +86,13 @@ export function PlaceSearchPage({ navigation, route }: PageProps<'PlaceSearch'>)
                 }}
               />
             </View>
+            {selection.locationFailure && (
+              <LocationFailureBanner
+                failure={selection.locationFailure}
+                onRetry={selection.selectCurrentPlace}
+                onClose={selection.clearErrors}
+              />
+            )}
             <Suggestions text={text} onSelect={selection.selectPlace} />
           </View>
         </ScrollView>

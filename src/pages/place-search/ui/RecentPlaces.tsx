@@ -54,7 +54,7 @@ export function RecentPlaces({
           <Dialog
             title={t('placeSearch.recent.confirmTitle')}
             message={t('placeSearch.recent.confirmMessage')}
-            confirmLabel={t('common.clear')}
+            confirmLabel={t('placeSearch.recent.confirm')}
             isDestructive
             onConfirm={clearRecentPlaces}
             onCancel={() => setIsConfirming(false)}

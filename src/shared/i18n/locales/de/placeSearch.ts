@@ -9,7 +9,6 @@ export const placeSearch: Translation<typeof source> = {
   searching: 'Suche läuft',
   locating: 'Ortung läuft …',
   chooseOnMap: 'Auf Karte wählen',
-  openSettings: 'Einstellungen öffnen',
   attribution: '© OpenStreetMap-Mitwirkende',
   lookingUpName: 'Name wird gesucht …',
   unnamedPoint: 'Kein Name gefunden',
@@ -24,6 +23,7 @@ export const placeSearch: Translation<typeof source> = {
   recent: {
     title: 'Letzte Orte',
     clear: 'Letzte Orte leeren',
+    confirm: 'Liste leeren',
     confirmTitle: 'Liste der letzten Orte leeren?',
     confirmMessage: 'Deine Touren behalten ihre Stopps.',
   },

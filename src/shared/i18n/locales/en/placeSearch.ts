@@ -6,7 +6,6 @@ export const placeSearch = {
   searching: 'Searching',
   locating: 'Finding you…',
   chooseOnMap: 'Choose on map',
-  openSettings: 'Open phone settings',
   attribution: '© OpenStreetMap contributors',
   lookingUpName: 'Looking up the name…',
   unnamedPoint: 'No name found for this point',
@@ -21,6 +20,7 @@ export const placeSearch = {
   recent: {
     title: 'Recent places',
     clear: 'Clear recent places',
+    confirm: 'Clear all',
     confirmTitle: 'Clear recent places?',
     confirmMessage: 'Your trips keep their stops.',
   },

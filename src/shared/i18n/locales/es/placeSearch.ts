@@ -9,7 +9,6 @@ export const placeSearch: Translation<typeof source> = {
   searching: 'Buscando',
   locating: 'Localizando…',
   chooseOnMap: 'Elegir en el mapa',
-  openSettings: 'Abrir los ajustes',
   attribution: '© Colaboradores de OpenStreetMap',
   lookingUpName: 'Buscando el nombre…',
   unnamedPoint: 'No se encontró ningún nombre',
@@ -24,6 +23,7 @@ export const placeSearch: Translation<typeof source> = {
   recent: {
     title: 'Lugares recientes',
     clear: 'Borrar los lugares recientes',
+    confirm: 'Borrar todo',
     confirmTitle: '¿Borrar los lugares recientes?',
     confirmMessage: 'Tus viajes conservan sus paradas.',
   },

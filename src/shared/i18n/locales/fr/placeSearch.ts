@@ -9,7 +9,6 @@ export const placeSearch: Translation<typeof source> = {
   searching: 'Recherche en cours',
   locating: 'Localisation…',
   chooseOnMap: 'Choisir sur la carte',
-  openSettings: 'Ouvrir les réglages',
   attribution: '© Contributeurs d’OpenStreetMap',
   lookingUpName: 'Recherche du nom…',
   unnamedPoint: 'Aucun nom trouvé',
@@ -24,6 +23,7 @@ export const placeSearch: Translation<typeof source> = {
   recent: {
     title: 'Lieux récents',
     clear: 'Effacer les lieux récents',
+    confirm: 'Tout effacer',
     confirmTitle: 'Effacer les lieux récents ?',
     confirmMessage: 'Vos trajets conservent leurs étapes.',
   },

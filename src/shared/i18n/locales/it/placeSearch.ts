@@ -9,7 +9,6 @@ export const placeSearch: Translation<typeof source> = {
   searching: 'Ricerca in corso',
   locating: 'Localizzazione…',
   chooseOnMap: 'Scegli sulla mappa',
-  openSettings: 'Apri le impostazioni',
   attribution: '© Contributori di OpenStreetMap',
   lookingUpName: 'Ricerca del nome…',
   unnamedPoint: 'Nessun nome trovato',
@@ -24,6 +23,7 @@ export const placeSearch: Translation<typeof source> = {
   recent: {
     title: 'Luoghi recenti',
     clear: 'Cancella i luoghi recenti',
+    confirm: 'Cancella tutto',
     confirmTitle: 'Cancellare i luoghi recenti?',
     confirmMessage: 'I tuoi viaggi mantengono le loro tappe.',
   },

@@ -9,7 +9,6 @@ export const placeSearch: Translation<typeof source> = {
   searching: '正在搜索',
   locating: '正在定位…',
   chooseOnMap: '地图选点',
-  openSettings: '打开系统设置',
   attribution: '© OpenStreetMap 贡献者',
   lookingUpName: '正在查找名称…',
   unnamedPoint: '未找到此位置的名称',
@@ -24,6 +23,7 @@ export const placeSearch: Translation<typeof source> = {
   recent: {
     title: '最近的地点',
     clear: '清除最近的地点',
+    confirm: '全部清除',
     confirmTitle: '清除最近的地点？',
     confirmMessage: '行程中的途经点不受影响。',
   },
