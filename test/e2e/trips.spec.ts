@@ -69,6 +69,7 @@ test.describe('a list of 60 trips', () => {
   test('reads the cached results of the first screen only', async ({ page }) => {
     const readKeys = await page.evaluate(() => window.readKeys);
 
+    expect(readKeys).toContain('results/trip-100');
     expect(readKeys.filter((key) => key.startsWith('results/')).length).toBeLessThanOrEqual(7);
   });
 

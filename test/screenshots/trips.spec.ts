@@ -3,7 +3,12 @@ import { test } from '@playwright/test';
 import { fakeProviders } from '../../dev/fakes';
 import { FAILURE, injectFaults } from '../../dev/fakes/faults';
 import { getVisibleText, openTab, tapButton } from '../e2e/support/app';
-import { createSavedTripData, getTripCard, openSavedTripDetail } from '../e2e/support/savedTrips';
+import {
+  createSavedTripData,
+  getTripCard,
+  openSavedTripDetail,
+  openTripDetail,
+} from '../e2e/support/savedTrips';
 import {
   createDailyScooter,
   createDemoWaypoints,
@@ -77,8 +82,7 @@ defineScenario('saved trips', async ({ page, t, launchApp, captureScreen }) => {
 
   await getTripCard(page, LONG_TRIP_NAME).tap();
   await page.getByRole('radio', { name: 'Daily scooter' }).tap();
-  await getTripCard(page, LONG_TRIP_NAME).tap();
-  await tapButton(page, t('results.selectRoute'));
+  await openTripDetail(page, LONG_TRIP_NAME, t);
   await captureScreen('trip-detail-outdated');
   await scrollToEnd(page);
   await captureScreen('trip-detail-unreachable-no-weather');
@@ -112,7 +116,7 @@ defineScenario('trip with a charging stop', async ({ page, t, launchApp, capture
 
   await tapButton(page, t('tripActions.rename.title'));
   await page.getByLabel(t('tripActions.name.label')).fill('');
-  await tapButton(page, t('common.save'));
+  await tapButton(page.getByRole('dialog'), t('common.save'));
   await captureScreen('trip-detail-rename-invalid');
   await tapButton(page, t('common.cancel'));
 
@@ -138,8 +142,7 @@ defineScenario('unsaved trip below the reserve', async ({ page, t, launchApp, ca
     vehicles: [results.request.vehicle],
     storageEntries: createDraftEntries({ results }),
   });
-  await getTripCard(page, t('planner.result.title', { place: 'Riva del Garda' })).tap();
-  await tapButton(page, t('results.selectRoute'));
+  await openTripDetail(page, t('planner.result.title', { place: 'Riva del Garda' }), t);
   await captureScreen('trip-detail-below-reserve');
 
   await tapButton(page, t('logRide.title'));
@@ -172,6 +175,34 @@ defineScenario('unsaved trip below the reserve', async ({ page, t, launchApp, ca
   await tapButton(page, t('results.saveTrip'));
   await captureScreen('trip-detail-save');
   await failStorageWrites(page);
-  await tapButton(page, t('common.save'));
+  await tapButton(page.getByRole('dialog'), t('common.save'));
   await captureScreen('trip-detail-save-failed');
 });
+
+defineScenario(
+  'trip tomorrow with an unknown plug',
+  async ({ page, t, launchApp, captureScreen }) => {
+    const unnamedCharger = {
+      ...getDemoPlace('Malcesine'),
+      id: 'node-1',
+      label: '',
+      connectors: [],
+    };
+    const trip = createPastTrip(0, 'Lake day', ['Verona', 'Riva del Garda'], {
+      autoCharge: true,
+      departureAt: '2027-05-15T07:00:00.000Z',
+      api: { ...fakeProviders, fetchChargers: async () => [unnamedCharger] },
+    });
+    await launchApp(await createSavedTripData([trip]));
+    await openSavedTripDetail(page, 'Lake day', t);
+    await captureScreen('trip-detail-unknown-plug');
+
+    await page.evaluate(() => {
+      URL.createObjectURL = () => {
+        throw new Error('NotSupportedError');
+      };
+    });
+    await tapButton(page, t('tripDetail.export.action'));
+    await captureScreen('trip-detail-export-failed');
+  }
+);

@@ -16,7 +16,7 @@ export function RenameTripDialog({ trip, onClose }: RenameTripDialogProps): Reac
   return (
     <TripNameDialog
       title={t('tripActions.rename.title')}
-      initialName={trip.name}
+      defaultName={trip.name}
       successMessage={t('tripActions.rename.renamed')}
       writeTrip={(name) => renameTrip(trip.id, name)}
       onClose={onClose}

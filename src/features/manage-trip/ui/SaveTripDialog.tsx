@@ -2,7 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getDraft, saveDraftAsTrip, updateDraftTrip, useResults, useTrip } from '@/entities/trip';
+import {
+  getDraft,
+  getDraftInputs,
+  isRequestOutdated,
+  saveDraftAsTrip,
+  updateDraftTrip,
+  useDraft,
+  useResults,
+  useTrip,
+} from '@/entities/trip';
 import { Divider, OptionRow } from '@/shared/ui';
 
 import { suggestTripName } from '../model/tripName';
@@ -11,8 +20,9 @@ import { TripNameDialog } from './TripNameDialog';
 /** Renders nothing while the draft has no results. */
 export function SaveTripDialog({ onClose }: { onClose: () => void }): ReactElement | null {
   const { t } = useTranslation();
+  const draft = useDraft();
   const results = useResults();
-  const [sourceTripId] = useState(getDraft().tripId);
+  const [sourceTripId] = useState(draft.tripId);
   const sourceTrip = useTrip(sourceTripId);
   const [isCopy, setIsCopy] = useState(false);
   const isUpdate = sourceTrip !== null && !isCopy;
@@ -24,11 +34,14 @@ export function SaveTripDialog({ onClose }: { onClose: () => void }): ReactEleme
   }
 
   if (results === null) return null;
+  const request = { ...results.request, ...getDraftInputs(draft) };
+  const messageKey = isRequestOutdated(results.request, request) ? 'outdatedMessage' : 'message';
+
   return (
     <TripNameDialog
       title={t('tripActions.save.title')}
-      message={sourceTrip ? undefined : t('tripActions.save.message')}
-      initialName={sourceTrip?.name ?? suggestTripName(results.request.waypoints, t)}
+      message={t(`tripActions.save.${messageKey}`)}
+      defaultName={isUpdate ? sourceTrip.name : suggestTripName(request.waypoints, t)}
       successMessage={t(isUpdate ? 'tripActions.save.updated' : 'tripActions.save.saved')}
       writeTrip={writeTrip}
       onClose={onClose}

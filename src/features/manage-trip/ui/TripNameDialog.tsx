@@ -12,7 +12,8 @@ const resolver = zodResolver(tripPlanSchema.pick({ name: true }));
 interface TripNameDialogProps {
   title: string;
   message?: string;
-  initialName: string;
+  /** The field follows it until the rider edits the name. */
+  defaultName: string;
   successMessage: string;
   writeTrip: (name: string) => Promise<boolean>;
   onClose: () => void;
@@ -29,14 +30,18 @@ function getNameErrorMessage({ type }: FieldError, t: TFunction): string {
 export function TripNameDialog({
   title,
   message,
-  initialName,
+  defaultName,
   successMessage,
   writeTrip,
   onClose,
   children,
 }: TripNameDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { name: initialName } });
+  const { control, handleSubmit } = useForm({
+    resolver,
+    values: { name: defaultName },
+    resetOptions: { keepDirtyValues: true },
+  });
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -58,7 +63,8 @@ export function TripNameDialog({
         label={t('tripActions.name.label')}
         value={value}
         error={error && getNameErrorMessage(error, t)}
-        autoFocus
+        // On a small phone, the keyboard would push further controls out of view.
+        autoFocus={!children}
         selectTextOnFocus
         enterKeyHint="done"
         onChangeText={onChange}

@@ -29,7 +29,7 @@ export function FigureChange({
       })}
       className="flex-row flex-wrap items-center justify-between gap-x-3"
     >
-      <Text variant="footnote" color="textSecondary">
+      <Text variant="footnote" color="textSecondary" className="max-[359px]:w-full">
         {label}
       </Text>
       <View className="max-w-full flex-row flex-wrap items-center gap-x-1.5">

@@ -120,7 +120,7 @@ describe('a declined ride', () => {
     { km: 20, arrivalText: '85', expectedReason: /outside 10–300 Wh\/km/ },
     { km: 20, arrivalText: '50', expectedReason: /already match this ride/ },
   ])(
-    'gives the reason for $arrivalText % after $km km',
+    'gives the reason for an arrival of $arrivalText after $km km',
     async ({ km, arrivalText, expectedReason }) => {
       await renderLogRide([0, km]);
 

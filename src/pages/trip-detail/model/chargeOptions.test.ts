@@ -16,7 +16,7 @@ describe('getChargeOptions', () => {
     { waypointKind: 'charge', expectedPct: 80 },
     { waypointKind: 'stop', expectedPct: 100 },
   ])(
-    'offers $expectedPct % at a $waypointKind waypoint whose target is the minimum',
+    'offers targetPct $expectedPct at a $waypointKind waypoint whose target is the minimum',
     ({ waypointKind, expectedPct }) => {
       const [option] = getChargeOptions(createSituation({ waypointKind, targetPct: 33 }));
 

@@ -1,7 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, openTab, pressButton, restartApp } from '../../../../test/support/renderApp';
+import { createDemoWaypoints, planResults } from '../../../../test/factories/demoTrip';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  restartApp,
+  user,
+} from '../../../../test/support/renderApp';
 import {
   getHeading,
   openSavedTripDetail,
@@ -10,11 +17,19 @@ import {
   selectOption,
   submitTripName,
 } from '../../../../test/support/tripDetail';
+import { createDraftEntries } from '../../../../test/support/tripEntries';
 
 async function renderSavedTripDetail(tripOverrides) {
   const app = await renderSavedTrip({ autoCharge: true, ...tripOverrides });
   await openSavedTripDetail(tripOverrides?.name ?? 'Lake day');
   return app;
+}
+
+/** Lowers the saved trip's arrival from 62.7 % to 15.7 % first. */
+async function openSaveChangesDialog() {
+  await renderSavedTripDetail();
+  await selectOption(/^Just enough/);
+  await pressButton('Save changes');
 }
 
 /** Returns the menu button of each trip that a cold start finds. */
@@ -69,6 +84,16 @@ describe('saving', () => {
     expect(screen.getByLabelText('Trip name')).toHaveDisplayValue('Verona to Riva del Garda');
   });
 
+  it('promises no offline results after the stops have changed', async () => {
+    const waypoints = createDemoWaypoints(['Verona', 'Garda']);
+    const storageEntries = createDraftEntries({ results: await planResults(), waypoints });
+    await renderTripDetail({}, { storageEntries });
+
+    await pressButton('Save trip');
+
+    expect(screen.getByText(/Plan it again to have its estimates offline/)).toBeOnTheScreen();
+  });
+
   it.each([
     { name: '   ', expectedError: 'Give the trip a name' },
     { name: 'a'.repeat(61), expectedError: 'Use 60 characters or fewer' },
@@ -98,21 +123,34 @@ describe('saving', () => {
   });
 
   it('updates the trip that the draft came from', async () => {
-    await renderSavedTripDetail();
-    await selectOption(/^Just enough/);
+    await openSaveChangesDialog();
 
-    await pressButton('Save changes');
     await pressButton('Save');
 
     expect(await findStoredTrips()).toHaveLength(1);
     expect(await screen.findByText('Arrives 15.7 %')).toBeOnTheScreen();
   });
 
-  it('leaves the original unchanged when the draft is saved as a new trip', async () => {
-    await renderSavedTripDetail();
-    await selectOption(/^Just enough/);
+  it('suggests another name for a new trip that is made from a saved one', async () => {
+    await openSaveChangesDialog();
 
-    await pressButton('Save changes');
+    await selectOption('Save as a new trip');
+
+    expect(screen.getByLabelText('Trip name')).toHaveDisplayValue('Verona to Riva del Garda');
+  });
+
+  it('keeps a typed name when the rider switches to a new trip', async () => {
+    await openSaveChangesDialog();
+    await user.paste(screen.getByLabelText('Trip name'), 'Short stop');
+
+    await selectOption('Save as a new trip');
+
+    expect(screen.getByLabelText('Trip name')).toHaveDisplayValue('Short stop');
+  });
+
+  it('leaves the original unchanged when the draft is saved as a new trip', async () => {
+    await openSaveChangesDialog();
+
     await selectOption('Save as a new trip');
     await submitTripName('Short stop');
 
@@ -134,7 +172,7 @@ describe('a failed save', () => {
     await failSave();
 
     expect(await screen.findByRole('alert', { name: /^Couldn’t save/ })).toBeOnTheScreen();
-    expect(screen.queryByText('Trip saved')).not.toBeOnTheScreen();
+    expect(screen.queryByText(/^(Trip saved|Saved)$/)).not.toBeOnTheScreen();
   });
 
   it('stores one trip after a retry', async () => {

@@ -51,8 +51,8 @@ export function ChargeOptions({ entry, results }: WaypointProps): ReactElement |
               size={18}
               color="success"
             />
-            <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
-              <Text variant={variant} color="success">
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+              <Text variant={variant} color="success" className="grow basis-[55%]">
                 {label}
               </Text>
               <Text variant={variant} color="success">

@@ -46,7 +46,7 @@ export function LegFigures({ leg }: { leg: Leg }): ReactElement {
     <View
       accessible
       aria-label={t('tripDetail.legLabel', { distance, duration, energy, climb, weather })}
-      className="gap-0.5 py-2.5 pl-3.5"
+      className="gap-0.5 py-2.5 pl-1 min-[360px]:pl-3.5"
     >
       <FigureRow
         figures={[

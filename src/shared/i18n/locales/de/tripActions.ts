@@ -12,6 +12,8 @@ export const tripActions: Translation<typeof source> = {
   save: {
     title: 'Tour speichern',
     message: 'Route und Akkuschätzung bleiben auch offline lesbar.',
+    outdatedMessage:
+      'Die Tour hat sich geändert. Plane sie neu, um die Schätzung offline zu haben.',
     update: '„{{name}}“ aktualisieren',
     asNew: 'Als neue Tour speichern',
     saved: 'Tour gespeichert',

@@ -4,7 +4,7 @@ import type { tripDetail as source } from '../en/tripDetail';
 export const tripDetail: Translation<typeof source> = {
   title: 'Tourdetails',
   totalTime: 'Gesamtzeit',
-  saveChanges: 'Neu speichern',
+  saveChanges: 'Speichern',
   leave: 'Abfahrt {{time}}',
   arrive: 'Ankunft {{time}}',
   dayAndTime: '{{day}}, {{time}}',

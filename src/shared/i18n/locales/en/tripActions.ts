@@ -9,6 +9,8 @@ export const tripActions = {
   save: {
     title: 'Save trip',
     message: 'Its route and battery estimates stay readable offline.',
+    outdatedMessage:
+      'The trip has changed since it was planned. Plan it again to have its estimates offline.',
     update: 'Update “{{name}}”',
     asNew: 'Save as a new trip',
     saved: 'Trip saved',

@@ -12,6 +12,8 @@ export const tripActions: Translation<typeof source> = {
   save: {
     title: 'Guardar viaje',
     message: 'La ruta y las estimaciones de batería se podrán ver sin conexión.',
+    outdatedMessage:
+      'El viaje ha cambiado. Vuelve a planificarlo para tener sus estimaciones sin conexión.',
     update: 'Actualizar «{{name}}»',
     asNew: 'Guardar como viaje nuevo',
     saved: 'Viaje guardado',

@@ -12,6 +12,8 @@ export const tripActions: Translation<typeof source> = {
   save: {
     title: 'Enregistrer le trajet',
     message: 'L’itinéraire et les estimations restent lisibles hors ligne.',
+    outdatedMessage:
+      'Le trajet a changé. Planifiez-le à nouveau pour avoir ses estimations hors ligne.',
     update: 'Mettre à jour « {{name}} »',
     asNew: 'Enregistrer comme nouveau trajet',
     saved: 'Trajet enregistré',

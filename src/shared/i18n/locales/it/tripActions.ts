@@ -12,6 +12,7 @@ export const tripActions: Translation<typeof source> = {
   save: {
     title: 'Salva viaggio',
     message: 'Percorso e stime della batteria restano disponibili offline.',
+    outdatedMessage: 'Il viaggio è cambiato. Pianificalo di nuovo per avere le stime offline.',
     update: 'Aggiorna “{{name}}”',
     asNew: 'Salva come nuovo viaggio',
     saved: 'Viaggio salvato',

@@ -12,6 +12,7 @@ export const tripActions: Translation<typeof source> = {
   save: {
     title: '保存行程',
     message: '路线和电量估算离线时也能查看。',
+    outdatedMessage: '行程在规划后有改动。重新规划后即可离线查看估算。',
     update: '更新“{{name}}”',
     asNew: '另存为新行程',
     saved: '行程已保存',
