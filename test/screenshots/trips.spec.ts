@@ -13,6 +13,7 @@ import {
   createDailyScooter,
   createDemoWaypoints,
   createTrip,
+  getDemoPlace,
   planResults,
 } from '../factories/demoTrip';
 import { createDraftEntries } from '../support/tripEntries';
