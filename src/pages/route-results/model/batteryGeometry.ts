@@ -8,7 +8,7 @@ import {
   type RouteStatus,
 } from '@arrivolt/core';
 
-import type { ChartScale } from './chartScale';
+import type { ChartPoint, ChartScale } from './chartScale';
 import { createPathData } from './pathData';
 
 interface BatteryLine {
@@ -25,19 +25,26 @@ export interface StopMarker {
   departureY: number | null;
 }
 
+export function projectCurve(
+  curve: readonly CurvePoint[],
+  { getX, getY }: ChartScale
+): ChartPoint[] {
+  return curve.map(({ distanceM, batteryPct }) => ({ x: getX(distanceM), y: getY(batteryPct) }));
+}
+
 /** Splits `curve` where it crosses `reservePct` or 0 %. */
 export function getBatteryLines(
   curve: readonly CurvePoint[],
   reservePct: number,
-  { getX, getY }: ChartScale
+  scale: ChartScale
 ): BatteryLine[] {
   return getBatterySegments(curve, reservePct).map(({ status, startM, endM }) => {
     const points = [
       interpolateCurve(curve, startM),
       ...curve.filter(({ distanceM }) => distanceM >= startM && distanceM < endM),
       interpolateCurve(curve, endM),
-    ].map(({ distanceM, batteryPct }) => ({ x: getX(distanceM), y: getY(batteryPct) }));
-    return { status, pathData: createPathData(points) };
+    ];
+    return { status, pathData: createPathData(projectCurve(points, scale)) };
   });
 }
 

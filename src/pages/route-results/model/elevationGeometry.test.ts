@@ -1,7 +1,7 @@
-import { getElevationArea, getPeakLabelPosition } from './elevationGeometry';
+import { getElevationArea } from './elevationGeometry';
 
 /** Makes x the kilometre and y the percentage of the plot's height. */
-const scale = { getX: (distanceM) => distanceM / 1000, getY: (pct) => pct, plotWidth: 300 };
+const scale = { getX: (distanceM) => distanceM / 1000, getY: (pct) => pct };
 
 function createProfile(elevationsM) {
   return elevationsM.map((elevationM, index) => ({ distanceM: index * 1000, elevationM }));
@@ -26,22 +26,5 @@ describe('getElevationArea', () => {
 
   it('draws a flat route below sea level at the base height', () => {
     expect(getElevationArea(createProfile([-4, -4]), scale).peak.y).toBe(8);
-  });
-});
-
-describe('getPeakLabelPosition', () => {
-  it('is directly above the peak when no line is there', () => {
-    expect(getPeakLabelPosition({ x: 150, y: 70 }, [85, 20], scale)).toEqual({ x: 150, y: 65 });
-  });
-
-  it('moves above each line that would cross the label', () => {
-    expect(getPeakLabelPosition({ x: 150, y: 90 }, [72, 85], scale).y).toBe(67);
-  });
-
-  it.each([
-    [5, 24],
-    [295, 276],
-  ])('keeps the label of a peak at x = %d inside the plot', (x, expectedX) => {
-    expect(getPeakLabelPosition({ x, y: 70 }, [], scale).x).toBe(expectedX);
   });
 });

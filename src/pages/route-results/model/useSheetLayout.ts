@@ -7,7 +7,7 @@ import { useLayoutHeight } from '@/shared/lib';
 import type { ResultsView } from './useResultsView';
 
 /** The collapsed sheet above the action bar. The content fits at the default text size. */
-const SHEET_HEIGHTS = { standard: 404, withWarning: 474, recalculation: 374 };
+const SHEET_HEIGHTS = { standard: 404, withWarning: 472, recalculation: 374 };
 const TOOLBAR_HEIGHT = 52;
 /** Measured from the status bar. On a small phone, the sliders need the chart more than the map. */
 const MIN_MAP_HEIGHTS = { loading: 156, overview: 156, recalculation: 40 };

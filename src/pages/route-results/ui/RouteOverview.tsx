@@ -34,7 +34,7 @@ export function RouteOverview({ results }: { results: TripResults }): ReactEleme
       <ArrivalSummary route={route} curve={curve} reservePct={reservePct} />
       <RouteWarnings results={results} />
       {!hasWarning && <RouteStatistics route={route} />}
-      <View className="gap-1.5">
+      <View className="gap-1.5 pb-2">
         <ChartHeader route={route} />
         <BatteryChart route={route} curve={curve} reservePct={reservePct} />
       </View>

@@ -206,6 +206,9 @@ describe('chart scrubbing', () => {
 });
 
 describe('a plan from Planner', () => {
+  // A plan that is still pending would finish during a later test.
+  afterEach(() => advanceTime(3000));
+
   it.each([
     ['fetchRoutes', 'Finding routes…', '1 of 3'],
     ['fetchWeather', 'Checking hills and weather…', '2 of 3'],

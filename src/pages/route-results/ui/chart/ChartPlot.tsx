@@ -6,9 +6,10 @@ import { useFormatter } from '@/entities/preferences';
 import { STATUS_STYLES } from '@/entities/route';
 import { useColors } from '@/shared/theme';
 
-import { getBatteryLines, getStopMarkers } from '../../model/batteryGeometry';
+import { getBatteryLines, getStopMarkers, projectCurve } from '../../model/batteryGeometry';
 import { CHART_HEIGHT, type ChartScale } from '../../model/chartScale';
-import { getElevationArea, getPeakLabelPosition } from '../../model/elevationGeometry';
+import { getElevationArea } from '../../model/elevationGeometry';
+import { getPeakLabelPosition, isLabelCrossed } from '../../model/peakLabel';
 import { ChartAxes } from './ChartAxes';
 import { ChartLabel } from './ChartLabel';
 import { ChartStop } from './ChartStop';
@@ -36,7 +37,9 @@ export function ChartPlot({ route, curve, reservePct, scale }: ChartPlotProps): 
     <Svg aria-hidden width={scale.width} height={CHART_HEIGHT}>
       <Path d={elevationPathData} fill={colors.textDisabled} fillOpacity={0.26} />
       <ChartAxes scale={scale} distanceM={route.distanceM} reservePct={reservePct} />
-      <ChartLabel {...peakLabel} anchor="middle" text={formatElevation(peak.elevationM).text} />
+      {!isLabelCrossed(peakLabel, projectCurve(curve, scale)) && (
+        <ChartLabel {...peakLabel} anchor="middle" text={formatElevation(peak.elevationM).text} />
+      )}
       {getBatteryLines(curve, reservePct, scale).map(({ status, pathData }, lineIndex) => (
         <Path
           key={lineIndex}
