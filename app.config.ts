@@ -1,3 +1,5 @@
+import { env } from 'node:process';
+
 import { mapValues } from 'es-toolkit/object';
 import type { ExpoConfig } from 'expo/config';
 
@@ -24,8 +26,7 @@ const INTER_FONTS = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map((v
 
 /** A variable that .env leaves empty counts as not set. */
 function getVariable(name: string): string | undefined {
-  const { [name]: value } = process.env;
-  return value?.trim() || undefined;
+  return env[name]?.trim() || undefined;
 }
 
 const config: ExpoConfig = {

@@ -71,3 +71,13 @@ test('a drag of the handle expands the sheet', async ({ page }) => {
 
   await expect.poll(() => getHandleY(page)).toBeLessThan(200);
 });
+
+test.describe('on a small phone, where the snap points never change', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('the sheet of Route Results appears', async ({ page }) => {
+    await tapButton(page, 'Plan');
+
+    await expect(page.getByRole('tab', { name: /^Route 1/ })).toBeInViewport();
+  });
+});

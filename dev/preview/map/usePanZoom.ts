@@ -1,6 +1,6 @@
 import { select } from 'd3-selection';
 import { type D3ZoomEvent, zoom as createZoom, zoomIdentity, type ZoomTransform } from 'd3-zoom';
-import { type RefObject, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { type RefObject, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 import {
   convertZoomToScale,
@@ -38,8 +38,10 @@ export function usePanZoom(
     createTransform(camera ?? DEMO_REGION_CAMERA, centerPoint)
   );
   const [behavior] = useState(() => createZoom<SVGSVGElement, unknown>().scaleExtent(SCALE_EXTENT));
+  const isOverviewRef = useRef(true);
 
   const handleEnd = useEffectEvent((event: ZoomEvent) => {
+    isOverviewRef.current = false;
     const [x, y] = event.transform.invert([centerPoint.x, centerPoint.y]);
     onGestureEnd(unprojectPoint({ x, y }));
   });
@@ -62,11 +64,11 @@ export function usePanZoom(
         if (event.sourceEvent && event.transform !== startTransform) handleEnd(event);
       });
     select(svgRef.current).call(behavior);
-    moveCamera(DEMO_REGION_CAMERA);
   }, [behavior, svgRef]);
 
   useLayoutEffect(() => {
-    if (camera) moveCamera(camera);
+    if (camera) isOverviewRef.current = false;
+    if (camera || isOverviewRef.current) moveCamera(camera ?? DEMO_REGION_CAMERA);
   }, [camera, centerPoint.x, centerPoint.y]);
 
   return transform;

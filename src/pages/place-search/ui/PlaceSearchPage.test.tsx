@@ -1,11 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FAILURE } from '../../../../dev/fakes/faults';
-import {
-  createDailyScooter,
-  createDemoWaypoints,
-  getDemoPlace,
-} from '../../../../test/factories/demoTrip';
+import { createDailyScooter, createDemoWaypoints } from '../../../../test/factories/demoTrip';
 import { choosePlace, enterSearchText } from '../../../../test/support/placeSearch';
 import {
   advanceTime,

@@ -3,16 +3,16 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 /**
- * The library places the sheet when its snap positions first resolve, but skips that if its
- * `isLayoutCalculated` updates later in the same frame. The sheet would then stay off screen.
+ * The library places the sheet only when its snap positions change after its layout is complete.
+ * If the handle is measured last, the sheet would stay off screen.
  */
 export function InitialSnap({ index }: { index: number }): null {
   const { snapToIndex } = useBottomSheet();
-  const { animatedDetentsState } = useBottomSheetInternal();
+  const { animatedLayoutState } = useBottomSheetInternal();
   useAnimatedReaction(
-    () => animatedDetentsState.get().detents !== undefined,
-    (isResolved, wasResolved) => {
-      if (isResolved && !wasResolved) scheduleOnRN(snapToIndex, index);
+    () => animatedLayoutState.get().handleHeight > 0,
+    (isMeasured, wasMeasured) => {
+      if (isMeasured && !wasMeasured) scheduleOnRN(snapToIndex, index);
     }
   );
   return null;

@@ -8,7 +8,7 @@ export const placeSearch: Translation<typeof source> = {
   },
   searching: 'Suche läuft',
   locating: 'Ortung läuft …',
-  chooseOnMap: 'Auf Karte wählen',
+  chooseOnMap: 'Auf der Karte',
   attribution: '© OpenStreetMap-Mitwirkende',
   lookingUpName: 'Name wird gesucht …',
   unnamedPoint: 'Kein Name gefunden',
