@@ -1,15 +1,23 @@
+import { expect } from '@playwright/test';
+
 import { fakeProviders } from '../../dev/fakes';
 import { FAILURE, injectFaults } from '../../dev/fakes/faults';
-import { getButton, tapButton } from '../e2e/support/app';
+import { getButton, getVisibleText, tapButton } from '../e2e/support/app';
 import { dragByTouch } from '../e2e/support/touch';
 import { createDailyScooter, createDemoWaypoints, planResults } from '../factories/demoTrip';
+import { createStraightRoute } from '../factories/straightRoad';
 import { createDraftEntries } from '../support/tripEntries';
 import { defineScenario } from './support/variants';
 
-async function showResults({ page, t, launchApp }, results, vehicle = results.request.vehicle) {
-  await launchApp({ vehicles: [vehicle], storageEntries: createDraftEntries({ results }) });
+async function showResults({ page, t, launchApp }, results, appOptions = {}) {
+  const storageEntries = createDraftEntries({ results });
+  await launchApp({ vehicles: [results.request.vehicle], storageEntries, ...appOptions });
   const place = results.request.waypoints.at(-1).label;
-  await page.getByRole('button', { name: t('planner.result.title', { place }) }).tap();
+  const resultCard = page.getByRole('button', { name: t('planner.result.title', { place }) });
+  // A tap on a sheet that is still off screen would scroll the whole page.
+  await expect(resultCard).toBeInViewport();
+  await resultCard.tap();
+  await expect(page.getByRole('tab', { name: '%' }).first()).toBeInViewport();
 }
 
 defineScenario('route results with a charging stop', async (scenario) => {
@@ -17,6 +25,10 @@ defineScenario('route results with a charging stop', async (scenario) => {
   await showResults(scenario, await planResults({ autoCharge: true }));
   await captureScreen('results-ok');
 
+  const isChartBelowFold = page.viewportSize().height < 700;
+  if (isChartBelowFold) {
+    await dragByTouch(getVisibleText(page, t('results.statistics.energy')), { deltaY: -170 });
+  }
   await dragByTouch(page.getByTestId('battery-chart'), {
     deltaX: 20,
     beforeRelease: () => captureScreen('results-scrubbing'),
@@ -48,7 +60,7 @@ defineScenario('route results replanned', async (scenario) => {
   const { page, t, captureScreen } = scenario;
   const api = injectFaults(fakeProviders, { fetchWeather: FAILURE });
   const results = await planResults({ api, startChargePct: 100 });
-  await showResults(scenario, results, createDailyScooter({ capacityKwh: 6 }));
+  await showResults(scenario, results, { vehicles: [createDailyScooter({ capacityKwh: 6 })] });
   await captureScreen('results-outdated-no-weather');
 
   await page.route('**/api/route', () => undefined);
@@ -60,6 +72,21 @@ defineScenario('route results replanned', async (scenario) => {
   await tapButton(page, t('routeWarnings.outdated.planAgain'));
   await getButton(page, t('common.retry')).waitFor();
   await captureScreen('results-error');
+});
+
+defineScenario('route results over a pass, in imperial units', async (scenario) => {
+  const elevationsM = Array.from({ length: 221 }, (_, index) => 2300 - 20 * Math.abs(index - 110));
+  const fetchRoutes = async ({ waypoints }) => [
+    createStraightRoute(waypoints, () => ({ distanceM: 22_000, elevationsM })),
+  ];
+  const results = await planResults({
+    api: { ...fakeProviders, fetchRoutes },
+    vehicle: createDailyScooter({ capacityKwh: 2, consumptionWhKm: 18 }),
+    waypoints: createDemoWaypoints(['Verona', 'Lazise']),
+    reservePct: 0,
+  });
+  await showResults(scenario, results, { preferences: { units: 'imperial' } });
+  await scenario.captureScreen('results-empty-on-climb');
 });
 
 const CHARGING_FAILURES = {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useDraft } from '@/entities/trip';
+import { useDraftField } from '@/entities/trip';
 import { Text } from '@/shared/ui';
 
 import { ResultsSkeleton } from './ResultsSkeleton';
@@ -13,7 +13,7 @@ const STEP_NUMBERS: Record<PlanStep, number> = { routing: 1, conditions: 2, char
 
 export function PlanProgress({ step }: { step: PlanStep }): ReactElement {
   const { t } = useTranslation();
-  const { autoCharge } = useDraft();
+  const autoCharge = useDraftField('autoCharge');
   const stepNumber = STEP_NUMBERS[step];
   const stepCount = autoCharge ? STEP_NUMBERS.charging : STEP_NUMBERS.conditions;
   const title = t(`results.loading.${step}`);

@@ -37,11 +37,11 @@ export function RouteTab({ route, isSelected, isNarrow }: RouteTabProps): ReactE
       className={clsx(
         'min-h-14 grow justify-center gap-0.5 rounded-control border-2 py-1 active:opacity-70',
         // The minimum width keeps the tabs equal while their text changes.
-        isNarrow ? 'min-w-[88px] items-center px-1' : 'min-w-[108px] px-2',
+        isNarrow ? 'min-w-[88px] items-center px-1' : 'min-w-[108px] pl-2 pr-1.5',
         isSelected ? 'border-primary bg-surface' : 'border-surface-variant bg-surface-variant'
       )}
     >
-      <View className={isNarrow ? 'items-center' : 'flex-row items-baseline justify-between gap-1'}>
+      <View className={isNarrow ? 'items-center' : 'flex-row items-baseline gap-1.5'}>
         <Text variant="bodyStrong">{duration}</Text>
         <Text variant="overline" color="textSecondary">
           {distance}

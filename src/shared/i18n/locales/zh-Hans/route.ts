@@ -3,7 +3,7 @@ import type { route as source } from '../en/route';
 
 export const route: Translation<typeof source> = {
   status: {
-    ok: '电量充足',
+    ok: '可以到达',
     belowReserve: '低于预留电量',
     unreachable: '无法到达',
   },

@@ -4,7 +4,7 @@ import type { routeWarnings as source } from '../en/routeWarnings';
 export const routeWarnings: Translation<typeof source> = {
   belowReserve: '到达时电量 {{arrival}}，预留 {{reserve}}',
   outOfRange: {
-    title: '{{stop}}超出续航范围',
+    title: '{{stop}} 超出续航范围',
     shortfall: '电量还差 {{shortfall}}',
   },
   emptyOnClimb: {
