@@ -103,3 +103,12 @@ test('scrolls the list while a dragged stop is held at its edge', async ({ page 
 
   await expect(page.getByRole('button', { name: /^Stop (9|10): Salò/ })).toBeVisible();
 });
+
+test('shows the sliders when the sheet is dragged up', async ({ page }) => {
+  await openPlanner(page, ['Verona', 'Lazise']);
+
+  await dragByTouch(getButton(page, 'Expand or collapse the panel'), { deltaY: -230 });
+
+  await expect(page.getByRole('slider', { name: 'Reserve' })).toBeInViewport();
+  await expect(getButton(page, 'Trip options')).toBeHidden();
+});

@@ -14,6 +14,7 @@ import type { StopItem } from './useStopDragging';
 export interface SheetLayout extends SheetGeometry {
   snapPoints: number[];
   isExpanded: boolean;
+  showsChips: boolean;
   listRef: RefObject<FlatList<StopItem> | null>;
   handleSnap: (snapIndex: number) => void;
   showOptions: () => void;
@@ -26,6 +27,8 @@ export function useSheetLayout(topInset: number): SheetLayout {
   const frame = useSafeAreaFrame();
   const stops = useDraftField('stops');
   const hasVehicle = useActiveVehicle() !== null;
+  // Without an origin, a small phone needs the chips' space for the location banner.
+  const hasChips = useDraftField('origin') !== null && hasVehicle;
   const listRef = useRef<FlatList<StopItem>>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const [heights, setHeights] = useState<Record<string, number>>({});
@@ -44,7 +47,7 @@ export function useSheetLayout(topInset: number): SheetLayout {
     availableHeight: frame.height - topInset,
     handleHeight: SHEET_HANDLE_HEIGHT,
     itineraryHeight: hasVehicle ? sumBy(itineraryKeys, getHeight) : getHeight('emptyGarage'),
-    chipsHeight: hasVehicle ? getHeight('chips') : 0,
+    chipsHeight: hasChips ? getHeight('chips') : 0,
     optionsHeight: getHeight('options'),
     planBarHeight: getHeight('planBar'),
   });
@@ -68,6 +71,7 @@ export function useSheetLayout(topInset: number): SheetLayout {
     ...geometry,
     snapPoints,
     isExpanded,
+    showsChips: hasChips && !isExpanded,
     listRef,
     handleSnap,
     showOptions,

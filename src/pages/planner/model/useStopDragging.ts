@@ -11,6 +11,8 @@ import { useEdgeScrolling } from './useEdgeScrolling';
 
 /** Ends the drop animation once its movement is no longer visible. */
 const DROP_ANIMATION_CONFIG = { energyThreshold: 1e-3 };
+/** Outside this column, the list's pan gesture must not compete with scrolling or a slider. */
+const HANDLE_COLUMN = { right: 0, width: 68 };
 
 export interface StopItem {
   key: string;
@@ -35,6 +37,7 @@ export function useStopDragging(
     data,
     keyExtractor: (item) => item.key,
     activationDistance: 8,
+    dragHitSlop: HANDLE_COLUMN,
     animationConfig: DROP_ANIMATION_CONFIG,
     // The library's own auto-scroll jumps by this distance when a drag starts in a scrolled list.
     autoscrollSpeed: 0,

@@ -28,7 +28,6 @@ export function PlannerPage(): ReactElement {
   const locator = useOriginLocator();
   const topInset = insets.top + TOP_BAR_HEIGHT;
   const sheet = useSheetLayout(topInset);
-  const showsSummary = vehicle !== null && !sheet.isExpanded;
   useDraftLifecycle();
 
   return (
@@ -47,7 +46,7 @@ export function PlannerPage(): ReactElement {
           <NewTripButton />
         </View>
       )}
-      {showsSummary && (
+      {vehicle && !sheet.isExpanded && (
         <View className="absolute right-4 pb-3" style={{ bottom: sheet.collapsedHeight }}>
           <IconButton
             icon="crosshairs-gps"
@@ -61,6 +60,8 @@ export function PlannerPage(): ReactElement {
       <MapSheet
         snapPoints={sheet.snapPoints}
         index={sheet.isExpanded ? 1 : 0}
+        // `onChange` alone would wait until the spring has settled.
+        onAnimate={(_fromIndex, toIndex) => sheet.handleSnap(toIndex)}
         onChange={sheet.handleSnap}
       >
         <SheetViewport hiddenHeights={sheet.hiddenHeights}>
@@ -72,7 +73,7 @@ export function PlannerPage(): ReactElement {
         </SheetViewport>
       </MapSheet>
       <View className="absolute inset-x-0 bottom-0 bg-surface">
-        {showsSummary && (
+        {sheet.showsChips && (
           <SummaryChips
             onShowOptions={sheet.showOptions}
             onLayout={sheet.measureSection('chips')}
