@@ -9,9 +9,9 @@ import {
 const { API_URL, FIREBASE_API_KEY, FIREBASE_PROJECT_ID, SENTRY_DSN } = readConfiguration();
 
 const crashReporter = createSentryReporter(SENTRY_DSN);
-const firebaseAuth = createFirebaseAuth(
-  { apiKey: FIREBASE_API_KEY, projectId: FIREBASE_PROJECT_ID },
-  crashReporter
-);
+const firebaseAuth = createFirebaseAuth({
+  apiKey: FIREBASE_API_KEY,
+  projectId: FIREBASE_PROJECT_ID,
+});
 
 registerApp(createNativeDependencies({ apiUrl: API_URL, firebaseAuth, crashReporter }));

@@ -11,7 +11,7 @@ const metroAddress = Constants.expoConfig?.hostUri;
 if (!metroAddress) throw new Error('expoConfig.hostUri is not set: load this entry from Metro');
 const emulatorHost = new URL(`http://${metroAddress}`).hostname;
 
-const firebaseAuth = createFirebaseAuth(FIREBASE_OPTIONS, crashReporter);
+const firebaseAuth = createFirebaseAuth(FIREBASE_OPTIONS);
 connectAuthEmulator(firebaseAuth, getAuthEmulatorUrl(emulatorHost), { disableWarnings: true });
 
 registerApp(

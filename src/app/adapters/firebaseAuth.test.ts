@@ -17,8 +17,8 @@ const AUTH_RESPONSE = {
   users: [{ localId: 'user-1' }],
 };
 
-async function startAuth(crashReporter = { reportError: jest.fn() }) {
-  const auth = createFirebaseAuth({ apiKey: 'api-key', projectId: 'demo-arrivolt' }, crashReporter);
+async function startAuth() {
+  const auth = createFirebaseAuth({ apiKey: 'api-key', projectId: 'demo-arrivolt' });
   await auth.authStateReady();
   return auth;
 }
@@ -48,16 +48,14 @@ it('restores the session after a restart', async () => {
   expect(auth.currentUser.uid).toBe('user-1');
 });
 
-it('starts signed out and reports the error when the session cannot be read', async () => {
-  const error = new Error('Could not decrypt the value');
+it('starts signed out when the session cannot be read', async () => {
+  jest.spyOn(console, 'warn').mockReturnValue(undefined);
   jest.spyOn(fakeSecureStore, 'getValueWithKeyAsync').mockImplementation(async (key) => {
-    if (key.includes('authUser')) throw error;
+    if (key.includes('authUser')) throw new Error('Could not decrypt the value');
     return null;
   });
-  const crashReporter = { reportError: jest.fn() };
 
-  const auth = await startAuth(crashReporter);
+  const auth = await startAuth();
 
   expect(auth.currentUser).toBeNull();
-  expect(crashReporter.reportError).toHaveBeenCalledWith(error);
 });

@@ -6,8 +6,6 @@ import {
   type Persistence,
 } from 'firebase/auth';
 
-import type { CrashReporter } from '@/shared/dependencies';
-
 import { secureStorage } from './secureStorage';
 
 // The package's types describe its browser build, which lacks this function.
@@ -16,18 +14,8 @@ declare module 'firebase/auth' {
 }
 
 /** Returns an `Auth` that keeps its session, and so the ID token, in SecureStore. */
-export function createFirebaseAuth(options: FirebaseOptions, crashReporter: CrashReporter): Auth {
-  // After a rejected read, Auth would never initialise, and every request would wait for it.
-  async function readSession(key: string): Promise<string | null> {
-    try {
-      return await secureStorage.getItem(key);
-    } catch (error) {
-      crashReporter.reportError(error);
-      return null;
-    }
-  }
-
+export function createFirebaseAuth(options: FirebaseOptions): Auth {
   return initializeAuth(initializeApp(options), {
-    persistence: getReactNativePersistence({ ...secureStorage, getItem: readSession }),
+    persistence: getReactNativePersistence(secureStorage),
   });
 }

@@ -2,8 +2,7 @@ import { type Coordinate, coordinateSchema, type Language } from '@arrivolt/core
 
 import { parseDecimal } from '@/shared/format';
 
-export type ParsedCoordinate =
-  { status: 'valid'; coordinate: Coordinate } | { status: 'outOfRange' };
+type ParsedCoordinate = { status: 'valid'; coordinate: Coordinate } | { status: 'outOfRange' };
 
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
 const ANGLE = `[+-]?${NUMBER}(?: ?°(?: ?${NUMBER}'(?: ?${NUMBER}")?)?)?`;

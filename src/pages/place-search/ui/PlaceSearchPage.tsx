@@ -67,7 +67,13 @@ export function PlaceSearchPage({ navigation, route }: PageProps<'PlaceSearch'>)
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <ScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-2 px-4" style={{ paddingBottom: bottomInset }}>
-            <View className="flex-row flex-wrap gap-x-2">
+            <ScrollView
+              horizontal
+              keyboardShouldPersistTaps="handled"
+              showsHorizontalScrollIndicator={false}
+              className="-mx-4"
+              contentContainerClassName="gap-2 px-4"
+            >
               <Chip
                 variant="primary"
                 icon="crosshairs-gps"
@@ -85,7 +91,7 @@ export function PlaceSearchPage({ navigation, route }: PageProps<'PlaceSearch'>)
                   navigation.navigate('MapPicker', { target });
                 }}
               />
-            </View>
+            </ScrollView>
             {selection.locationFailure && (
               <LocationFailureBanner
                 failure={selection.locationFailure}
