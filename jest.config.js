@@ -53,6 +53,7 @@ function createNativeProject(platform, testMatch) {
     },
     modulePathIgnorePatterns: ['<rootDir>/(dev/)?functions/dist/'],
     setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: createTransformIgnorePatterns([...ESM_PACKAGES, ...NATIVE_PACKAGES]),
   };
 }
