@@ -104,11 +104,11 @@ test('scrolls the list while a dragged stop is held at its edge', async ({ page 
   await expect(page.getByRole('button', { name: /^Stop (9|10): Salò/ })).toBeVisible();
 });
 
-test('shows the sliders when the sheet is dragged up', async ({ page }) => {
+test('replaces the chips with the sliders when the sheet is dragged up', async ({ page }) => {
   await openPlanner(page, ['Verona', 'Lazise']);
 
-  await dragByTouch(getButton(page, 'Expand or collapse the panel'), { deltaY: -230 });
+  await dragByTouch(getButton(page, 'Expand or collapse the panel'), { deltaY: -320 });
 
-  await expect(page.getByRole('slider', { name: 'Reserve' })).toBeInViewport();
   await expect(getButton(page, 'Trip options')).toBeHidden();
+  await expect(page.getByRole('slider', { name: 'Reserve' })).toBeInViewport();
 });
