@@ -9,6 +9,7 @@ import {
 import { createDraftEntries } from '../support/tripEntries';
 import { getButton, getVisibleText, openApp, tapButton } from './support/app';
 import { choosePlace } from './support/placeSearch';
+import { waitForSheet } from './support/sheet';
 import { dragByTouch } from './support/touch';
 
 const ROW_HEIGHT = 53;
@@ -16,7 +17,7 @@ const ROW_HEIGHT = 53;
 async function openPlanner(page, placeNames) {
   const storageEntries = createDraftEntries({ waypoints: createDemoWaypoints(placeNames) });
   await openApp(page, { vehicles: [createDailyScooter()], storageEntries });
-  await expect(getButton(page, 'Start: Verona')).toBeInViewport();
+  await waitForSheet(page);
 }
 
 function getRouteTabs(page) {
@@ -27,6 +28,7 @@ test('plans Verona, Lazise and Riva del Garda from search, with three alternativ
   page,
 }) => {
   await openApp(page, { vehicles: [createDailyScooter()], path: '/?location=denied' });
+  await waitForSheet(page);
 
   await tapButton(page, 'Choose starting point');
   await choosePlace(page, 'Verona');

@@ -1,6 +1,5 @@
-import { expect } from '@playwright/test';
-
 import { getButton, getVisibleText, openTab, tapButton } from '../e2e/support/app';
+import { waitForSheet } from '../e2e/support/sheet';
 import {
   createDailyScooter,
   createDemoWaypoints,
@@ -28,22 +27,16 @@ async function tapRow(page, name) {
   await page.getByRole('button', { name }).last().tap();
 }
 
-/** A trial tap waits until the sheet has stopped moving. */
-async function waitForSheet(page, t) {
-  await expect(getButton(page, t('map.resizeSheet'))).toBeInViewport();
-  await getButton(page, t('map.resizeSheet')).tap({ trial: true });
-}
-
 defineScenario('Planner with an empty garage', async ({ page, t, launchApp, captureScreen }) => {
   await launchApp();
-  await waitForSheet(page, t);
+  await waitForSheet(page, t('map.resizeSheet'));
   await captureScreen('planner-empty-garage');
 });
 
 defineScenario('Planner and its pickers', async ({ page, t, launchApp, captureScreen }) => {
   const storageEntries = createDraftEntries({ autoCharge: true, isCurrentLocation: true });
   await launchApp({ vehicles: VEHICLES, storageEntries });
-  await waitForSheet(page, t);
+  await waitForSheet(page, t('map.resizeSheet'));
   await captureScreen('planner-ready');
 
   await tapButton(page, t('planner.vehicle.change', { name: 'Daily scooter' }));
@@ -75,7 +68,7 @@ defineScenario('Planner and its pickers', async ({ page, t, launchApp, captureSc
 
 defineScenario('Planner without a location', async ({ page, t, launchApp, captureScreen }) => {
   await launchApp({ vehicles: VEHICLES, path: '/?location=denied' });
-  await waitForSheet(page, t);
+  await waitForSheet(page, t('map.resizeSheet'));
   await captureScreen('planner-location-denied');
 
   await tapButton(page, t('common.close'));
@@ -89,7 +82,7 @@ defineScenario('Planner with 10 stops', async ({ page, t, launchApp, captureScre
     excludedChargerIds: ['node-1'],
   });
   await launchApp({ vehicles: VEHICLES, storageEntries });
-  await waitForSheet(page, t);
+  await waitForSheet(page, t('map.resizeSheet'));
   await captureScreen('planner-ten-stops');
 
   await tapButton(page, t('planner.chips.allOptions'));
@@ -111,7 +104,7 @@ defineScenario('Planner with a saved trip', async ({ page, t, launchApp, capture
       ...createCachedResultsEntries(trip.id, results),
     ],
   });
-  await waitForSheet(page, t);
+  await waitForSheet(page, t('map.resizeSheet'));
   await captureScreen('planner-result');
 
   await page.context().setOffline(true);
