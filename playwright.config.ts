@@ -29,7 +29,7 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: 'expo serve dev/preview --port 8081',
+    command: 'expo serve dev/preview/dist --port 8081',
     url: PREVIEW_URL,
     reuseExistingServer: true,
   },

@@ -1,4 +1,9 @@
 import fsd from '@feature-sliced/steiger-plugin';
 import { defineConfig } from 'steiger';
 
-export default defineConfig([...fsd.configs.recommended, { ignores: ['**/*.test.{ts,tsx}'] }]);
+export default defineConfig([
+  ...fsd.configs.recommended,
+  { ignores: ['**/*.test.{ts,tsx}'] },
+  // "preferences" has no singular form.
+  { files: ['./src/entities/**'], rules: { 'fsd/inconsistent-naming': 'off' } },
+]);

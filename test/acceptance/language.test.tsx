@@ -9,7 +9,7 @@ import { createDraftEntries } from '../support/tripEntries';
 const SCREENS = [
   ['Planner', 'Planer', [], 'Stopp hinzufügen'],
   ['Place Search', 'Planer', ['Stopp hinzufügen'], 'Ort finden'],
-  ['Map Picker', 'Planer', ['Stopp hinzufügen', 'Auf Karte wählen'], 'Diesen Ort wählen'],
+  ['Map Picker', 'Planer', ['Stopp hinzufügen', 'Auf der Karte'], 'Diesen Ort wählen'],
   ['Route Results', 'Planer', ['Planen'], 'Akku und Höhe'],
   ['Trip Detail', 'Planer', ['Planen', 'Route wählen'], 'Route exportieren'],
   ['Log Ride', 'Planer', ['Planen', 'Route wählen', 'Fahrt erfassen'], 'Bei der Ankunft'],

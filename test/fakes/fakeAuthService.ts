@@ -1,6 +1,6 @@
 export const RIDER_CREDENTIALS = { email: 'rider@example.com', password: 'correct-password' };
 
-export function createAuthError(code) {
+function createAuthError(code) {
   return Object.assign(new Error(`Firebase: Error (${code}).`), { code });
 }
 
