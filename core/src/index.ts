@@ -35,7 +35,13 @@ export {
   MIN_CALIBRATION_USAGE_PCT,
 } from './energy/calibration';
 export { HIGHWAY_SPEED_KMH, MAX_BASE_CONSUMPTION_SPEED_KMH } from './energy/equivalentDistance';
-export { estimateLegEnergyWh } from './energy/legEnergy';
+export {
+  estimateLegEnergyWh,
+  MAX_TEMP_FACTOR,
+  MAX_WIND_FACTOR,
+  MIN_WIND_FACTOR,
+  REFERENCE_TEMP_C,
+} from './energy/legEnergy';
 export { getTypicalRangeM } from './energy/typicalRange';
 export { getDistanceM } from './geometry/distance';
 export { decodePolyline, encodePolyline } from './geometry/polyline';

@@ -9,13 +9,13 @@ const CLIMB_EFFICIENCY = 0.85;
 const REGENERATION_EFFICIENCY = 0.3;
 const MIN_FLAT_ENERGY_SHARE = 0.2;
 
-const REFERENCE_TEMP_C = 15;
+export const REFERENCE_TEMP_C = 15;
 const TEMP_FACTOR_PER_DEGREE = 0.01;
-const MAX_TEMP_FACTOR = 1.3;
+export const MAX_TEMP_FACTOR = 1.3;
 
 const WIND_FACTOR_PER_KMH = 0.01;
-const MIN_WIND_FACTOR = 0.9;
-const MAX_WIND_FACTOR = 1.2;
+export const MIN_WIND_FACTOR = 0.9;
+export const MAX_WIND_FACTOR = 1.2;
 
 type ElevationChange = Pick<Leg, 'climbM' | 'descentM'>;
 type LegConditions = ElevationChange & Pick<Leg, 'distanceM' | 'tempC' | 'headwindKmh'>;
