@@ -14,5 +14,6 @@ export function createFakeLocationService({
       return currentPermission;
     }),
     getPosition: jest.fn(async () => position),
+    openSettings: jest.fn().mockResolvedValue(undefined),
   };
 }

@@ -1,6 +1,7 @@
 import type { Coordinate } from '@arrivolt/core';
 import * as Location from 'expo-location';
 import pTimeout, { TimeoutError } from 'p-timeout';
+import { Linking } from 'react-native';
 
 import type { LocationService } from '@/shared/dependencies';
 
@@ -28,4 +29,5 @@ export const locationService: LocationService = {
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
   getPosition,
+  openSettings: () => Linking.openSettings(),
 };

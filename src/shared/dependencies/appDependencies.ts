@@ -12,6 +12,8 @@ export interface LocationService {
   requestPermission: () => Promise<LocationPermission>;
   /** Resolves to null when the device has no position fix. */
   getPosition: () => Promise<Coordinate | null>;
+  /** Opens the system settings of the app, where a denied permission can be granted. */
+  openSettings: () => Promise<void>;
 }
 
 export interface CrashReporter {
