@@ -31,6 +31,8 @@ export {
 } from './model/draftWaypoints';
 export { isRequestOutdated } from './model/inputComparison';
 export { loadTrips } from './model/loadTrips';
+export { mergeRecentMatches } from './model/placeLists';
+export { addRecentPlace, clearRecentPlaces, useRecentPlaces } from './model/recentPlaces';
 export {
   deleteTrip,
   getTrip,

@@ -2,11 +2,15 @@ import type { Place } from '@arrivolt/core';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { addStop, replaceStop, setOrigin, type WaypointError } from '@/entities/trip';
+import {
+  addRecentPlace,
+  addStop,
+  replaceStop,
+  setOrigin,
+  type WaypointError,
+} from '@/entities/trip';
 import { type LocationFailure, useCurrentPlace } from '@/features/plan-trip';
 import { type PlaceTarget, useAppNavigation } from '@/shared/navigation';
-
-import { addRecentPlace } from './recentPlaces';
 
 interface PlaceSelection {
   waypointError: WaypointError | null;

@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { clearRecentPlaces, useRecentPlaces } from '@/entities/trip';
 import { useIsOffline } from '@/shared/api';
 import { Dialog, EmptyState, IconTile, Overlay, Text } from '@/shared/ui';
 
-import { clearRecentPlaces, useRecentPlaces } from '../model/recentPlaces';
 import { PlaceList } from './PlaceList';
 
 const EMPTY_STATE_ICONS = { firstUse: 'map-search-outline', offline: 'cloud-off-outline' } as const;

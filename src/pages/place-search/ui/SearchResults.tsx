@@ -2,11 +2,9 @@ import type { Place } from '@arrivolt/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDraftWaypoints, useDraft } from '@/entities/trip';
+import { getDraftWaypoints, mergeRecentMatches, useDraft, useRecentPlaces } from '@/entities/trip';
 import { Banner, Chip, EmptyState, IconTile } from '@/shared/ui';
 
-import { mergeRecentMatches } from '../model/placeLists';
-import { useRecentPlaces } from '../model/recentPlaces';
 import { usePlaceSearch } from '../model/usePlaceSearch';
 import { PlaceList } from './PlaceList';
 import { PlaceListSkeleton } from './PlaceListSkeleton';
