@@ -11,6 +11,11 @@ const devImportPattern = {
   message: 'Production code must not import from dev/ or test/.',
 };
 
+const barrelImportPattern = {
+  regex: '^(date-fns|es-toolkit(/[a-z]+)?)$',
+  message: 'Metro does not tree-shake: import each function from its own path.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'android/', 'ios/']),
   expoConfig,
@@ -66,10 +71,9 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
-          patterns: [devImportPattern],
+          patterns: [devImportPattern, barrelImportPattern],
           paths: [
             { name: '@expo/vector-icons', message: 'The root import bundles every icon font.' },
-            { name: 'date-fns', message: 'Metro does not tree-shake: import date-fns/<function>.' },
           ],
         },
       ],

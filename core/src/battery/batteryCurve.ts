@@ -1,5 +1,5 @@
-import { groupBy } from 'es-toolkit/array';
-import { clamp } from 'es-toolkit/math';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { getItem, getLastItem } from '../math/getItem';
 import {

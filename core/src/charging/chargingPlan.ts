@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 
 import { getMinimumArrivalPct } from '../battery/routeStatus';
 import type { ParsedPlanRequest } from '../planning/planRequest';

@@ -1,4 +1,5 @@
-import { groupBy, maxBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import { type BatterySettings, DEFAULT_CHARGE_TARGET_PCT } from '../battery/stateOfCharge';
 import { getItem } from '../math/getItem';

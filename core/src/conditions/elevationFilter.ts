@@ -1,4 +1,4 @@
-import { mean } from 'es-toolkit/math';
+import { mean } from 'es-toolkit/math/mean';
 
 import { getItem } from '../math/getItem';
 import { findFractionalIndex, interpolateItems } from '../math/interpolation';

@@ -1,5 +1,7 @@
-import { minBy } from 'es-toolkit/array';
-import { meanBy, range, sumBy } from 'es-toolkit/math';
+import { minBy } from 'es-toolkit/array/minBy';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Weather } from '../api/planning';
 import { getDistanceM } from '../geometry/distance';

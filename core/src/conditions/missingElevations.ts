@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { ApiError } from '../api/apiError';
 import { ELEVATION_INTERVAL_M } from '../api/planning';

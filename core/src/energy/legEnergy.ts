@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Leg } from '../schemas/routeOption';
 import type { Vehicle } from '../schemas/vehicle';

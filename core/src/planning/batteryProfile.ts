@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { ELEVATION_INTERVAL_M } from '../api/planning';
 import { getItem, getLastItem } from '../math/getItem';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { STATUS_SEVERITY } from '../battery/routeStatus';
 import { getItem } from '../math/getItem';

@@ -1,6 +1,6 @@
 import type { TripPlan } from '@arrivolt/core';
 import { useQuery } from '@tanstack/react-query';
-import { differenceBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 
 import { queryClient } from '@/shared/api';
 import { createStoredValue, type StoredValue } from '@/shared/storage';

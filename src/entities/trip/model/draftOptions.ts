@@ -1,6 +1,6 @@
 import { MAX_EXCLUDED_CHARGER_COUNT } from '@arrivolt/core';
-import { union } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { union } from 'es-toolkit/array/union';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { getDraft, replaceDraft, updateDraft } from './draftStore';
 import { type DraftDefaults, EMPTY_DRAFT, removeExpiredValues, type TripDraft } from './tripDraft';

@@ -1,6 +1,7 @@
 import type { TripInputs, TripPlan, Vehicle } from '@arrivolt/core';
-import { omit, pick } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { resolveDepartureAt } from './departure';
 import type { TripRequest } from './tripResults';

@@ -1,6 +1,6 @@
 import { getDistanceM, type Place } from '@arrivolt/core';
-import { uniqWith } from 'es-toolkit/array';
-import { deburr } from 'es-toolkit/string';
+import { uniqWith } from 'es-toolkit/array/uniqWith';
+import { deburr } from 'es-toolkit/string/deburr';
 
 const MAX_RECENT_COUNT = 10;
 const MAX_RECENT_MATCH_COUNT = 3;

@@ -1,5 +1,5 @@
 import { type TripPlan, tripPlanSchema } from '@arrivolt/core';
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 

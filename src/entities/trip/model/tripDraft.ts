@@ -10,7 +10,7 @@ import {
   type Waypoint,
   waypointSchema,
 } from '@arrivolt/core';
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 
 import { resolveDepartureAt } from './departure';

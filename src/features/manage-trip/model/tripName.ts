@@ -1,5 +1,5 @@
 import { getDistanceM, MAX_TRIP_NAME_LENGTH, type Waypoint } from '@arrivolt/core';
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import type { TFunction } from 'i18next';
 
 interface TripOutline {

@@ -1,6 +1,6 @@
 import { getLoggableLegCount, type RouteOption, type Waypoint } from '@arrivolt/core';
-import { zip } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { zip } from 'es-toolkit/array/zip';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 interface LoggableStop {
   waypoint: Waypoint;

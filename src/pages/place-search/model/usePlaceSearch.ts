@@ -1,6 +1,6 @@
 import { type Coordinate, type GeocodeRequest, MAX_QUERY_LENGTH, type Place } from '@arrivolt/core';
 import { keepPreviousData, useIsFetching, useQuery } from '@tanstack/react-query';
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 
 import { usePreferences } from '@/entities/preferences';
 import { useDependencies } from '@/shared/dependencies';

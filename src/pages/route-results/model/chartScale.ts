@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 
 export const CHART_HEIGHT = 116;
 /** The y coordinates of 100 % and of 0 %. */

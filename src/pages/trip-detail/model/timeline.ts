@@ -1,5 +1,5 @@
 import { getSchedule, type Leg, type ScheduleEntry, type Waypoint } from '@arrivolt/core';
-import { zip } from 'es-toolkit/array';
+import { zip } from 'es-toolkit/array/zip';
 
 import { getStopNumber } from '@/entities/route';
 import { getSelectedRoute, type TripResults } from '@/entities/trip';

@@ -1,5 +1,5 @@
 import { MAX_BASE_CONSUMPTION_SPEED_KMH, MIN_MOTORWAY_SPEED_KMH } from '@arrivolt/core';
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 
 const HIGHWAY_CONSUMPTION_FACTOR = 1.4;
 
