@@ -59,3 +59,19 @@ it('starts signed out when the session cannot be read', async () => {
 
   expect(auth.currentUser).toBeNull();
 });
+
+it('stores a new session after the stored one has become undecryptable', async () => {
+  const { items } = fakeSecureStore;
+  await signInAnonymously(await startAuth());
+  await deleteApp(getApp());
+  for (const key of items.keys()) items.set(key, 'undecryptable');
+  jest.spyOn(console, 'warn').mockReturnValue(undefined);
+  jest.spyOn(fakeSecureStore, 'getValueWithKeyAsync').mockImplementation(async (key) => {
+    if (items.get(key) === 'undecryptable') throw new Error('Could not decrypt the value');
+    return items.get(key) ?? null;
+  });
+
+  await signInAnonymously(await startAuth());
+
+  expect([...items.values()].join('')).toContain('"accessToken":"id-token"');
+});

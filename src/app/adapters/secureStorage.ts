@@ -1,12 +1,16 @@
 import { Mutex } from 'async-mutex';
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import * as SecureStore from 'expo-secure-store';
 import type { ReactNativeAsyncStorage } from 'firebase/auth';
+import { z } from 'zod';
 
 /** At most 2,000 bytes of UTF-8. Some iOS releases refuse a value above 2,048. */
 const CHUNK_CODE_POINT_COUNT = 500;
-const SLOTS = ['a', 'b'] as const;
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+const manifestSchema = z.object({ slot: z.enum(['a', 'b']), chunkCount: z.int() });
+
+type Manifest = z.infer<typeof manifestSchema>;
 
 const mutex = new Mutex();
 
@@ -19,55 +23,55 @@ function getChunkKey(key: string, slot: string, chunkIndex: number): string {
   return `${encodeKey(key)}.${slot}.${chunkIndex}`;
 }
 
-async function readChunks(key: string, slot: string): Promise<string[]> {
-  const chunks: string[] = [];
-  while (true) {
-    const text = await SecureStore.getItemAsync(getChunkKey(key, slot, chunks.length), OPTIONS);
-    if (text === null) return chunks;
-    chunks.push(text);
-  }
+function listChunkKeys(key: string, { slot, chunkCount }: Manifest): string[] {
+  return Array.from({ length: chunkCount }, (_, chunkIndex) => getChunkKey(key, slot, chunkIndex));
 }
 
-/** Starts at the last chunk, so that an interruption leaves no gap in the indexes. */
-async function clearSlot(key: string, slot: string): Promise<void> {
-  const chunks = await readChunks(key, slot);
-  for (let chunkIndex = chunks.length - 1; chunkIndex >= 0; chunkIndex -= 1) {
-    await SecureStore.deleteItemAsync(getChunkKey(key, slot, chunkIndex), OPTIONS);
-  }
+async function readManifest(key: string): Promise<Manifest | null> {
+  const text = await SecureStore.getItemAsync(encodeKey(key), OPTIONS);
+  return text === null ? null : manifestSchema.parse(JSON.parse(text));
 }
 
-function readActiveSlot(key: string): Promise<string | null> {
-  return SecureStore.getItemAsync(encodeKey(key), OPTIONS);
+async function deleteChunks(key: string, manifest: Manifest): Promise<void> {
+  for (const chunkKey of listChunkKeys(key, manifest)) {
+    await SecureStore.deleteItemAsync(chunkKey, OPTIONS);
+  }
 }
 
 async function readValue(key: string): Promise<string | null> {
-  const slot = await readActiveSlot(key);
-  return slot === null ? null : (await readChunks(key, slot)).join('');
+  const manifest = await readManifest(key);
+  if (manifest === null) return null;
+  const chunks = await Promise.all(
+    listChunkKeys(key, manifest).map((chunkKey) => SecureStore.getItemAsync(chunkKey, OPTIONS))
+  );
+  return chunks.includes(null) ? null : chunks.join('');
 }
 
 async function writeValue(key: string, value: string): Promise<void> {
-  const previousSlot = await readActiveSlot(key);
-  const slot = previousSlot === SLOTS[0] ? SLOTS[1] : SLOTS[0];
-  await clearSlot(key, slot);
-  for (const [chunkIndex, codePoints] of chunk([...value], CHUNK_CODE_POINT_COUNT).entries()) {
-    await SecureStore.setItemAsync(
-      getChunkKey(key, slot, chunkIndex),
-      codePoints.join(''),
-      OPTIONS
-    );
+  const previousManifest = await readManifest(key);
+  const slot = previousManifest?.slot === 'a' ? 'b' : 'a';
+  const chunks = chunk([...value], CHUNK_CODE_POINT_COUNT).map((codePoints) => codePoints.join(''));
+  for (const [chunkIndex, text] of chunks.entries()) {
+    await SecureStore.setItemAsync(getChunkKey(key, slot, chunkIndex), text, OPTIONS);
   }
-  await SecureStore.setItemAsync(encodeKey(key), slot, OPTIONS);
-  if (previousSlot !== null) await clearSlot(key, previousSlot);
+  const manifest: Manifest = { slot, chunkCount: chunks.length };
+  await SecureStore.setItemAsync(encodeKey(key), JSON.stringify(manifest), OPTIONS);
+  if (previousManifest) await deleteChunks(key, previousManifest);
 }
 
 async function removeValue(key: string): Promise<void> {
-  await SecureStore.deleteItemAsync(encodeKey(key), OPTIONS);
-  for (const slot of SLOTS) await clearSlot(key, slot);
+  try {
+    const manifest = await readManifest(key);
+    if (manifest) await deleteChunks(key, manifest);
+  } finally {
+    // Android throws on each read of an undecryptable entry, which would block every later write.
+    await SecureStore.deleteItemAsync(encodeKey(key), OPTIONS);
+  }
 }
 
 /**
- * Stores a value of any size as chunks in one of two slots. The entry under the key names the
- * active slot and is written last, so an interrupted write leaves the previous value whole.
+ * Stores a value of any size as chunks in one of two slots. The manifest under the key names the
+ * slot and is written last, so an interrupted write leaves the previous value whole.
  */
 export const secureStorage: ReactNativeAsyncStorage = {
   getItem: (key) => mutex.runExclusive(() => readValue(key)),

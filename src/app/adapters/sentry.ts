@@ -6,6 +6,12 @@ import { redactText } from './redaction';
 
 const CATEGORY_PREFIX = 'arrivolt.';
 
+/**
+ * A native crash is sent without passing `beforeSend`, so the iOS SDK must record no URL and no
+ * view description. It receives these options although the React Native SDK's types lack them.
+ */
+const IOS_OPTIONS = { enableAutoBreadcrumbTracking: false, enableNetworkBreadcrumbs: false };
+
 /** Drops the SDK's own breadcrumbs, which hold console output, addresses and view labels. */
 function filterBreadcrumb(breadcrumb: Sentry.Breadcrumb): Sentry.Breadcrumb | null {
   if (!breadcrumb.category?.startsWith(CATEGORY_PREFIX)) return null;
@@ -29,6 +35,7 @@ function redactEvent({ user, request, extra, ...event }: Sentry.ErrorEvent): Sen
 /** Without `dsn`, the SDK is disabled and the reporter does nothing. */
 export function createSentryReporter(dsn?: string): CrashReporter {
   Sentry.init({
+    ...IOS_OPTIONS,
     dsn,
     sendDefaultPii: false,
     enableAutoSessionTracking: false,
