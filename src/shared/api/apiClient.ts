@@ -19,17 +19,20 @@ import { convertToApiError } from './convertToApiError';
 
 export type ApiClient = GeocodingApi & PlanningApi & SyncApi;
 
+export interface TokenOptions {
+  /** The account that owns the data in the request's body. */
+  userId?: string;
+  forceRefresh?: boolean;
+}
+
 interface ApiClientOptions {
   baseUrl: string;
-  getIdToken: (userId?: string) => Promise<string>;
+  getIdToken: (options: TokenOptions) => Promise<string>;
   /** Covers the token and the request together. */
   timeoutMs?: number;
 }
 
-interface PostOptions extends RequestOptions {
-  /** The account that owns the data in the body. */
-  userId?: string;
-}
+type PostOptions = RequestOptions & TokenOptions;
 
 type Endpoint<Response> = (body: object, options?: PostOptions) => Promise<Response>;
 
@@ -46,9 +49,9 @@ export function createApiClient({
   async function sendRequest(
     path: string,
     body: object,
-    { signal, userId }: PostOptions
+    { signal, ...tokenOptions }: PostOptions
   ): Promise<unknown> {
-    const headers = { Authorization: `Bearer ${await getIdToken(userId)}` };
+    const headers = { Authorization: `Bearer ${await getIdToken(tokenOptions)}` };
     const response = await httpClient.post<unknown>(path, body, { headers, signal });
     return response.data;
   }
@@ -56,7 +59,11 @@ export function createApiClient({
   function createEndpoint<Response>(path: string, schema: z.ZodType<Response>): Endpoint<Response> {
     return async (body, options = {}) => {
       try {
-        const request = sendRequest(path, body, options);
+        const request = sendRequest(path, body, options).catch((error: unknown) => {
+          if (convertToApiError(error, path).code !== 'unauthenticated') throw error;
+          // The refresh replaces an expired token, and ends a revoked session.
+          return sendRequest(path, body, { ...options, forceRefresh: true });
+        });
         return schema.parse(await pTimeout(request, { milliseconds: timeoutMs }));
       } catch (error) {
         throw convertToApiError(error, path);

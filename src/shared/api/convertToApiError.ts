@@ -22,5 +22,6 @@ export function convertToApiError(error: unknown, path: string): ApiError {
   if (!data) {
     return new ApiError('internalError', `POST ${path} returned status ${error.response.status}`);
   }
-  return new ApiError(data.error.code, data.error.message, { legIndex: data.error.legIndex });
+  const { code, message, ...indexes } = data.error;
+  return new ApiError(code, message, indexes);
 }

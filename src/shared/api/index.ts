@@ -1,3 +1,8 @@
-export { type ApiClient, createApiClient, REQUEST_TIMEOUT_MS } from './apiClient';
+export {
+  type ApiClient,
+  createApiClient,
+  REQUEST_TIMEOUT_MS,
+  type TokenOptions,
+} from './apiClient';
 export { queryClient } from './queryClient';
 export { useIsOffline } from './useIsOffline';

@@ -1,5 +1,7 @@
 import type { Language } from '@arrivolt/core';
 
+import type { TokenOptions } from '../api';
+
 export interface Account {
   userId: string;
   email: string;
@@ -15,10 +17,10 @@ export interface AuthService {
   /** Passes null for a guest, with or without an anonymous session. */
   subscribeToAccount: (listener: (account: Account | null) => void) => () => void;
   /**
-   * Starts an anonymous session if there is no session. With `userId`, it rejects with the
-   * `ApiError` `unauthenticated` unless that user is signed in.
+   * Starts an anonymous session if there is no session. Rejects with an `ApiError`, whose code is
+   * `unauthenticated` when the session was revoked or `userId` is not signed in.
    */
-  getIdToken: (userId?: string) => Promise<string>;
+  getIdToken: (options?: TokenOptions) => Promise<string>;
   signIn: (credentials: Credentials) => Promise<void>;
   createAccount: (credentials: Credentials) => Promise<void>;
   sendPasswordReset: (email: string, language: Language) => Promise<void>;

@@ -19,6 +19,7 @@ import pTimeout from 'p-timeout';
 
 import { REQUEST_TIMEOUT_MS } from '../api';
 import type { Account, AuthService } from '../dependencies';
+import { convertTokenError } from './tokenError';
 
 function getAccount(user: User | null): Account | null {
   return user?.email ? { userId: user.uid, email: user.email } : null;
@@ -62,13 +63,24 @@ export function createFirebaseAuthService(auth: Auth, timeoutMs = REQUEST_TIMEOU
     subscribeToAccount: (listener) =>
       onAuthStateChanged(auth, (user) => listener(getAccount(user))),
 
-    async getIdToken(userId) {
+    async getIdToken({ userId, forceRefresh } = {}) {
       await auth.authStateReady();
       if (userId !== undefined && getCurrentUser().uid !== userId) {
         throw new ApiError('unauthenticated', 'userId differs from auth.currentUser.uid');
       }
-      const user = auth.currentUser ?? (await sessionMutex.runExclusive(getOrCreateUser));
-      return user.getIdToken();
+      const { currentUser } = auth;
+      try {
+        const user = currentUser ?? (await sessionMutex.runExclusive(getOrCreateUser));
+        return await user.getIdToken(forceRefresh);
+      } catch (error) {
+        if (!(error instanceof FirebaseError)) throw error;
+        const apiError = convertTokenError(error);
+        // The SDK ends a revoked session itself, but not one whose refresh token is invalid.
+        if (apiError.code === 'unauthenticated' && auth.currentUser === currentUser) {
+          await signOut(auth);
+        }
+        throw apiError;
+      }
     },
 
     signIn: ({ email, password }) =>

@@ -43,3 +43,15 @@ it('rejects with networkError when the token cannot be fetched', async () => {
     code: 'networkError',
   });
 });
+
+it('repeats a refused request with a refreshed token', async () => {
+  const { idToken } = await createAnonymousUser();
+  const getIdToken = async ({ forceRefresh }) => (forceRefresh ? idToken : 'expired-token');
+
+  const places = await createClient({ getIdToken }).searchPlaces({
+    query: 'lazise',
+    language: 'en',
+  });
+
+  expect(places).toMatchObject([{ label: 'Lazise' }]);
+});

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth } from 'firebase/auth';
 
+import { createApiClient } from '@/shared/api';
 import { createFirebaseAuthService } from '@/shared/firebase';
 
 import {
@@ -11,6 +12,7 @@ import {
   LOOPBACK_HOST,
 } from '../../../dev/emulators/addresses';
 import { adminAuth } from '../support/admin';
+import { API_URL } from '../support/requests';
 import { createAccountUser } from '../support/users';
 
 function createService(timeoutMs) {
@@ -56,7 +58,9 @@ it('refuses a token for a userId that is not signed in', async () => {
   const service = createService();
   await service.signIn(await createAccountUser());
 
-  await expect(service.getIdToken('other-user')).rejects.toMatchObject({ code: 'unauthenticated' });
+  await expect(service.getIdToken({ userId: 'other-user' })).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
 });
 
 it('stays a guest when the sign-in response arrives after the timeout', async () => {
@@ -84,4 +88,21 @@ it('deletes the user after reauthentication', async () => {
   await expect(adminAuth.getUser(account.uid)).rejects.toMatchObject({
     code: 'auth/user-not-found',
   });
+});
+
+it.each([
+  ['disabled', (uid) => adminAuth.updateUser(uid, { disabled: true })],
+  ['deleted', (uid) => adminAuth.deleteUser(uid)],
+])('ends the session when /sync refuses the token of a %s user', async (_state, revokeAccess) => {
+  const account = await createAccountUser();
+  const service = createService();
+  const { getIdToken } = service;
+  const client = createApiClient({ baseUrl: API_URL, getIdToken, timeoutMs: 60_000 });
+  await service.signIn(account);
+  await revokeAccess(account.uid);
+
+  const response = client.syncRecords(account.uid, { lastSyncAt: null, records: [] });
+
+  await expect(response).rejects.toMatchObject({ code: 'unauthenticated' });
+  expect((await getTokenClaims(service)).firebase.sign_in_provider).toBe('anonymous');
 });
