@@ -4,6 +4,12 @@ import { screen } from '@testing-library/react-native';
 import { createVehicle } from '../../../test/factories/vehicle';
 import { openTab, pressButton, renderApp, user } from '../../../test/support/renderApp';
 
+/** React logs each error that a boundary catches. */
+function suppressBoundaryLogs() {
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+  afterEach(() => console.error.mockRestore());
+}
+
 describe('launch', () => {
   it('opens Planner after onboarding is complete', async () => {
     await renderApp();
@@ -29,6 +35,30 @@ describe('launch', () => {
   });
 });
 
+describe('a failed read of a collection', () => {
+  function launchWithFailedRead() {
+    AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('database is locked'));
+    return renderApp({ vehicles: [createVehicle()], auth: { isSignedIn: true } });
+  }
+
+  suppressBoundaryLogs();
+
+  it('starts no sync', async () => {
+    const { api } = await launchWithFailedRead();
+
+    expect(api.syncRecords).not.toHaveBeenCalled();
+  });
+
+  it('offers a restart that loads the records', async () => {
+    await launchWithFailedRead();
+
+    await pressButton('Restart');
+    await openTab('Garage');
+
+    expect(await screen.findByText('Daily scooter')).toBeOnTheScreen();
+  });
+});
+
 it('shows a failed write', async () => {
   await renderApp();
   await openTab('Settings');
@@ -48,9 +78,7 @@ describe('a render error', () => {
     });
   }
 
-  // React logs each error that a boundary catches.
-  beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
-  afterEach(() => console.error.mockRestore());
+  suppressBoundaryLogs();
 
   it('is reported', async () => {
     const { crashReporter } = await renderApp({ MapView: createFailingMapView() });

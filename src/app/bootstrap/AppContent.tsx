@@ -4,6 +4,7 @@ import { useAutoSync } from '@/features/sync-data';
 
 import { AppNavigator } from '../navigation/AppNavigator';
 import { useLaunch } from './useLaunch';
+import { useSessionExpiryToast } from './useSessionExpiryToast';
 
 /** Renders nothing, under the splash screen, until the language and first screen are known. */
 export function AppContent(): ReactElement | null {
@@ -13,5 +14,6 @@ export function AppContent(): ReactElement | null {
 
 function LoadedApp(): ReactElement {
   useAutoSync();
+  useSessionExpiryToast();
   return <AppNavigator />;
 }

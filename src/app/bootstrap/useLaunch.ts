@@ -25,7 +25,7 @@ export function useLaunch(): { isLoaded: boolean } {
   const { showBoundary } = useErrorBoundary();
   const [isLoaded, setIsLoaded] = useState(false);
 
-  useEffect(() => auth.subscribeToAccount(setAccount), [auth]);
+  useEffect(() => auth.subscribeToAccount((account) => void setAccount(account)), [auth]);
 
   useEffect(
     () => onlineManager.setEventListener(subscribeToConnectivity),

@@ -1,1 +1,1 @@
-export { setAccount, useAccount } from './model/sessionStore';
+export { prepareSignOut, setAccount, useAccount, useIsSessionExpired } from './model/sessionStore';

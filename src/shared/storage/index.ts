@@ -1,5 +1,10 @@
 export { createRecordCollection, type EntryCollection } from './recordCollection';
-export { getEditTimestamp, isTombstone, type RecordEntry } from './recordEntry';
+export {
+  createRecoveryTombstone,
+  getEditTimestamp,
+  isTombstone,
+  type RecordEntry,
+} from './recordEntry';
 export { subscribeToStorageErrors } from './storageError';
 export { createStoredValue, type StoredValue } from './storedValue';
 export { createVersionedStorage, type VersionedStorage } from './versionedStorage';

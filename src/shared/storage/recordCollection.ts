@@ -9,6 +9,7 @@ import {
   getEditTimestamp,
   isTombstone,
   type RecordEntry,
+  requeueIfRejected,
 } from './recordEntry';
 import type { VersionedStorage } from './versionedStorage';
 
@@ -113,7 +114,7 @@ export function createRecordCollection<Item extends SyncRecord>({
   async function load(): Promise<void> {
     const { values, movedKeys } = await storage.readValues(keyPrefix, entryFormat);
     failedWriteIds.clear();
-    store.setState(createState(values));
+    store.setState(createState(values.map(requeueIfRejected)));
     await putEntries(createRecoveryEntries(movedKeys.map((key) => key.slice(keyPrefix.length))));
   }
 

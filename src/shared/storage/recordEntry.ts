@@ -17,15 +17,21 @@ export function isTombstone(record: SyncRecord): record is Tombstone {
   return 'deleted' in record && record.deleted === true;
 }
 
-/**
- * Returns the entries that stand in for unreadable records. A tombstone stamped with the epoch
- * loses every conflict, so the server answers it with the cloud copy of the record.
- */
+/** Loses every conflict, so the server answers its upload with the cloud copy of the record. */
+export function createRecoveryTombstone(id: string): Tombstone {
+  return { id, updatedAt: new Date(0).toISOString(), deleted: true };
+}
+
+/** Returns the entries that stand in for unreadable records. */
 export function createRecoveryEntries(ids: string[]): RecordEntry[] {
-  const updatedAt = new Date(0).toISOString();
   return ids
     .filter((id) => recordIdSchema.safeParse(id).success)
-    .map((id) => ({ record: { id, updatedAt, deleted: true }, syncStatus: 'queued' }));
+    .map((id) => ({ record: createRecoveryTombstone(id), syncStatus: 'queued' }));
+}
+
+/** An update of the app or of the server can make a rejected record valid. */
+export function requeueIfRejected<Item>(entry: RecordEntry<Item>): RecordEntry<Item> {
+  return entry.syncStatus === 'rejected' ? { ...entry, syncStatus: 'queued' } : entry;
 }
 
 /** An edit is newer than the version that it replaces, even when the clock is behind. */

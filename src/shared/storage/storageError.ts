@@ -5,7 +5,7 @@ export class StorageError extends Error {
   readonly kind: StorageErrorKind;
 
   constructor(kind: StorageErrorKind, key: string, cause?: unknown) {
-    super(`${kind} for storage key "${key}"`, { cause });
+    super(`${kind} for storage key ${key}`, { cause });
     this.name = 'StorageError';
     this.kind = kind;
   }

@@ -20,10 +20,11 @@ interface ReadResult<Value> {
   movedKeys: string[];
 }
 
-/** Operations run in call order. They report a failure instead of rejecting. */
+/** Operations run in call order. All but `readValues` report a failure instead of rejecting. */
 export interface VersionedStorage {
   /** Resolves to null when the value is absent or unreadable. */
   readValue: <Value>(key: string, format: StorageFormat<Value>) => Promise<Value | null>;
+  /** Rejects when the read fails: after an empty result, a write could replace an unread value. */
   readValues: <Value>(
     keyPrefix: string,
     format: StorageFormat<Value>
@@ -36,9 +37,9 @@ export interface VersionedStorage {
 export function createVersionedStorage(storage: KeyValueStorage): VersionedStorage {
   const mutex = new Mutex();
 
-  async function tryRead<Result>(key: string, read: () => Promise<Result>): Promise<Result | null> {
+  async function tryRead(key: string): Promise<string | null> {
     try {
-      return await read();
+      return await storage.getItem(key);
     } catch (error) {
       reportStorageError(new StorageError('readFailed', key, error));
       return null;
@@ -68,7 +69,7 @@ export function createVersionedStorage(storage: KeyValueStorage): VersionedStora
     key: string,
     format: StorageFormat<Value>
   ): Promise<Value | null> {
-    const text = await tryRead(key, () => storage.getItem(key));
+    const text = await tryRead(key);
     if (text === null) return null;
     const value = parseEnvelope(text, format);
     if (value === null) await moveUnreadableValue(key, text);
@@ -79,12 +80,10 @@ export function createVersionedStorage(storage: KeyValueStorage): VersionedStora
     keyPrefix: string,
     format: StorageFormat<Value>
   ): Promise<ReadResult<Value>> {
-    const pairs = await tryRead(keyPrefix, async () => {
-      const keys = await storage.getAllKeys();
-      return storage.multiGet(keys.filter((key) => key.startsWith(keyPrefix)));
-    });
+    const keys = await storage.getAllKeys();
+    const pairs = await storage.multiGet(keys.filter((key) => key.startsWith(keyPrefix)));
     const result: ReadResult<Value> = { values: [], movedKeys: [] };
-    for (const [key, text] of pairs ?? []) {
+    for (const [key, text] of pairs) {
       if (text === null) continue;
       const value = parseEnvelope(text, format);
       if (value !== null) result.values.push(value);

@@ -19,8 +19,8 @@ async function signUp(credentials: object): Promise<TestUser> {
   return { uid: localId, idToken };
 }
 
-export async function createAccountUser() {
-  const credentials = { email: `${randomUUID()}@example.com`, password: randomUUID() };
+export async function createAccountUser(email = `${randomUUID()}@example.com`) {
+  const credentials = { email, password: randomUUID() };
   return { ...(await signUp(credentials)), ...credentials };
 }
 

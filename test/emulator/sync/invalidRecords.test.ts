@@ -47,12 +47,43 @@ it('keeps a rejected edit on the device when its older cloud version arrives', a
   expect(tablet.listVehicleNames()).toEqual(['a', 'Rejected edit', 'c']);
 });
 
-it('skips and reports an invalid record in a response', async () => {
+it('uploads a rejected record again after a restart', async () => {
   const { phone, tablet } = await createPairWithVehicles();
-  tablet.interceptRequests(async (sendRequest) => invalidateRecord(await sendRequest(), 'b'));
+  invalidateNextUpload(phone, 'b');
+  await syncInOrder(phone);
 
-  await syncInOrder(phone, tablet);
+  await syncInOrder(await phone.restart(), tablet);
 
-  expect(tablet.listVehicleNames()).toEqual(['a', 'c']);
-  expect(tablet.reportedErrors).toHaveLength(1);
+  expect(tablet.listVehicleNames()).toEqual(['a', 'b', 'c']);
+});
+
+describe('an invalid record in a response', () => {
+  async function downloadInvalidRecord() {
+    const { phone, tablet } = await createPairWithVehicles();
+    tablet.interceptRequests(async (sendRequest) => invalidateRecord(await sendRequest(), 'b'));
+    await syncInOrder(phone, tablet);
+    return tablet;
+  }
+
+  it('is skipped and reported', async () => {
+    const tablet = await downloadInvalidRecord();
+
+    expect(tablet.listVehicleNames()).toEqual(['a', 'c']);
+    expect(tablet.reportedErrors).toHaveLength(1);
+  });
+
+  it('counts as rejected', async () => {
+    const tablet = await downloadInvalidRecord();
+
+    expect(tablet.getStatus().rejectedCount).toBe(1);
+  });
+
+  it('is downloaded again after a restart', async () => {
+    const tablet = await downloadInvalidRecord();
+    const restartedTablet = await tablet.restart();
+
+    await syncInOrder(restartedTablet);
+
+    expect(restartedTablet.listVehicleNames()).toEqual(['a', 'b', 'c']);
+  });
 });

@@ -8,4 +8,11 @@ export const appSyncClient = createSyncClient({
   collections: { vehicles: vehicleCollection, trips: tripCollection, prefs: preferencesCollection },
 });
 
-export const loadSyncState = appSyncClient.load;
+export const {
+  load: loadSyncState,
+  syncNow,
+  resumeSync,
+  resolveAccountConflict,
+  deleteCloudData,
+  unlinkAccount,
+} = appSyncClient;

@@ -1,11 +1,13 @@
 import {
   COLLECTION_NAMES,
   type CollectionName,
+  recordIdSchema,
   type SyncEntry,
   type SyncRecord,
   syncRecordSchemas,
   type SyncResponse,
 } from '@arrivolt/core';
+import { z } from 'zod';
 
 import { requireWrites, type SyncCollections } from './localData';
 import { mergeEntries } from './mergeEntries';
@@ -17,6 +19,13 @@ interface Exchange {
   reportError: (error: Error) => void;
 }
 
+interface ParsedRecords {
+  receivedRecords: SyncRecord[];
+  invalidIds: string[];
+}
+
+const identifiedRecordSchema = z.object({ id: recordIdSchema });
+
 function filterByCollection<Item extends { collection: CollectionName }>(
   items: Item[],
   name: CollectionName
@@ -24,15 +33,15 @@ function filterByCollection<Item extends { collection: CollectionName }>(
   return items.filter(({ collection }) => collection === name);
 }
 
-/** Skips and reports a record that fails its schema, such as one from a newer app version. */
-function parseRecords(entries: SyncEntry[], reportError: Exchange['reportError']): SyncRecord[] {
-  const records: SyncRecord[] = [];
+/** A record from a newer app version can fail its schema. */
+function parseRecords(entries: SyncEntry[]): ParsedRecords {
+  const parsedRecords: ParsedRecords = { receivedRecords: [], invalidIds: [] };
   for (const { collection, record } of entries) {
     const result = syncRecordSchemas[collection].safeParse(record);
-    if (result.success) records.push(result.data);
-    else reportError(new Error(`/sync returned an invalid record in collection "${collection}"`));
+    if (result.success) parsedRecords.receivedRecords.push(result.data);
+    else parsedRecords.invalidIds.push(identifiedRecordSchema.parse(record).id);
   }
-  return records;
+  return parsedRecords;
 }
 
 export function applyResponse(
@@ -41,9 +50,16 @@ export function applyResponse(
 ): Promise<void> {
   return requireWrites(
     COLLECTION_NAMES.map((name) => {
+      const { receivedRecords, invalidIds } = parseRecords(
+        filterByCollection(response.records, name)
+      );
+      if (invalidIds.length > 0) {
+        reportError(new Error(`/sync returned an invalid record in the collection ${name}`));
+      }
       const updates = mergeEntries(collections[name].getEntries(), {
         sentRecords: filterByCollection(uploads, name).map(({ record }) => record),
-        receivedRecords: parseRecords(filterByCollection(response.records, name), reportError),
+        receivedRecords,
+        invalidIds,
         rejectedRecords: filterByCollection(response.rejectedRecords, name),
         serverTime: response.serverTime,
       });

@@ -1,11 +1,13 @@
 import { isNewerRecord, type RejectedRecord, type SyncRecord } from '@arrivolt/core';
 
-import { getEditTimestamp, type RecordEntry } from '@/shared/storage';
+import { createRecoveryTombstone, getEditTimestamp, type RecordEntry } from '@/shared/storage';
 
 /** The part of a request and its response that concerns one collection. */
 interface CollectionExchange {
   sentRecords: SyncRecord[];
   receivedRecords: SyncRecord[];
+  /** The ids of the received records that fail this app's schema. */
+  invalidIds: string[];
   rejectedRecords: RejectedRecord[];
   serverTime: string;
 }
@@ -18,7 +20,7 @@ function canOverwrite(entry: RecordEntry | undefined, receivedRecord: SyncRecord
 /** Returns the entries that the exchange adds to `entries` or changes. */
 export function mergeEntries(
   entries: ReadonlyMap<string, RecordEntry>,
-  { sentRecords, receivedRecords, rejectedRecords, serverTime }: CollectionExchange
+  { sentRecords, receivedRecords, invalidIds, rejectedRecords, serverTime }: CollectionExchange
 ): RecordEntry[] {
   const receivedRecordsById = new Map(receivedRecords.map((record) => [record.id, record]));
   const rejectionReasonsById = new Map(rejectedRecords.map(({ id, reason }) => [id, reason]));
@@ -43,6 +45,14 @@ export function mergeEntries(
     if (canOverwrite(updates.get(id) ?? entries.get(id), record)) {
       updates.set(id, { record, syncStatus: 'synced' });
     }
+  }
+
+  // The cursor has passed these records. Uploading the older local version requests them again.
+  for (const id of invalidIds) {
+    const entry = updates.get(id) ?? entries.get(id);
+    if (entry?.syncStatus === 'queued') continue;
+    const record = entry?.record ?? createRecoveryTombstone(id);
+    updates.set(id, { record, syncStatus: 'rejected' });
   }
   return [...updates.values()];
 }

@@ -24,8 +24,8 @@ interface SyncClientOptions {
   storage?: VersionedStorage;
 }
 
-/** The first three actions never reject: a failure sets the state `failed`. */
-export interface SyncActions {
+interface SyncClient {
+  /** Never rejects, like `resumeSync` and `resolveAccountConflict`: it sets the state `failed`. */
   syncNow: () => Promise<void>;
   /** Ends the pause that follows a deletion of the cloud data, and uploads every record again. */
   resumeSync: () => Promise<void>;
@@ -34,9 +34,6 @@ export interface SyncActions {
   deleteCloudData: () => Promise<void>;
   /** Turns the local data of the deleted account `userId` into a guest's data. */
   unlinkAccount: (userId: string) => Promise<void>;
-}
-
-interface SyncClient extends SyncActions {
   load: () => Promise<void>;
   setSession: (session: SyncSession | null) => void;
   getStatus: (options?: { isOffline: boolean }) => SyncStatus;

@@ -8,7 +8,7 @@ export type SyncState =
 export interface SyncStatus {
   state: SyncState;
   pendingCount: number;
-  /** The records that the server refused. They stay on the device. */
+  /** The records that fail the server's schema or the app's. Each launch tries them again. */
   rejectedCount: number;
   /** The end of the signed-in account's last complete sync on this device. */
   syncedAt: string | null;

@@ -97,11 +97,19 @@ it('sends a burst of edits in one request', async () => {
   expect(api.syncRecords).toHaveBeenCalledTimes(1);
 });
 
-it('does not retry a failed upload before the next trigger', async () => {
+it('retries a failed sync once a minute', async () => {
   const { api } = await renderAutoSync();
   api.syncRecords.mockClear().mockRejectedValue(new Error('no response'));
 
-  await actAndAdvanceTime(() => updatePreferences({ units: 'imperial' }), 60_000);
+  await actAndAdvanceTime(() => updatePreferences({ units: 'imperial' }), 120_000);
 
-  expect(api.syncRecords).toHaveBeenCalledTimes(1);
+  expect(api.syncRecords).toHaveBeenCalledTimes(3);
+});
+
+it('sends no request while nothing changes', async () => {
+  const { api } = await renderAutoSync();
+
+  await actAndAdvanceTime(() => api.syncRecords.mockClear(), 120_000);
+
+  expect(api.syncRecords).not.toHaveBeenCalled();
 });

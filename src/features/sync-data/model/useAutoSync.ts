@@ -5,9 +5,9 @@ import { useIsOffline } from '@/shared/api';
 import { useDependencies } from '@/shared/dependencies';
 
 import { appSyncClient } from './appSyncClient';
-import { syncAfterEdits, syncOnForeground } from './syncTriggers';
+import { startSyncTriggers } from './syncTriggers';
 
-/** Syncs on launch, sign-in and reconnect, on return to the app, and shortly after an edit. */
+/** Syncs on launch, sign-in and reconnect, on return to the app, and after an edit or a failure. */
 export function useAutoSync(): void {
   const { api, crashReporter } = useDependencies();
   const userId = useAccount()?.userId;
@@ -22,11 +22,6 @@ export function useAutoSync(): void {
   useEffect(() => {
     if (!userId || isOffline) return;
     void appSyncClient.syncNow();
-    const unsubscribeFromEdits = syncAfterEdits();
-    const unsubscribeFromAppState = syncOnForeground();
-    return () => {
-      unsubscribeFromEdits();
-      unsubscribeFromAppState();
-    };
+    return startSyncTriggers();
   }, [userId, isOffline]);
 }

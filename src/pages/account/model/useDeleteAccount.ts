@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSyncActions } from '@/features/sync-data';
+import { prepareSignOut } from '@/entities/session';
+import { deleteCloudData, unlinkAccount } from '@/features/sync-data';
 import { useDependencies } from '@/shared/dependencies';
 import { showToast } from '@/shared/ui';
 
 export function useDeleteAccount(userId: string): (values: { password: string }) => Promise<void> {
   const { t } = useTranslation();
   const { auth } = useDependencies();
-  const { deleteCloudData, unlinkAccount } = useSyncActions();
 
   return async ({ password }) => {
     await auth.reauthenticate(password);
     // The cloud data goes first: without the user, no token could authorise its deletion.
     await deleteCloudData();
+    await prepareSignOut();
     await auth.deleteAccount();
     await unlinkAccount(userId);
     showToast(t('account.accountDeletion.done'));

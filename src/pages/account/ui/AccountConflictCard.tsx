@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSyncActions } from '@/features/sync-data';
+import { resolveAccountConflict } from '@/features/sync-data';
 import { Button, Card, Dialog, IconTile, Overlay, RowContent, Text } from '@/shared/ui';
+
+import { replaceLocalData } from '../model/replaceLocalData';
 
 export function AccountConflictCard(): ReactElement {
   const { t } = useTranslation();
-  const { resolveAccountConflict } = useSyncActions();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function closeDialog(): void {
@@ -38,7 +39,7 @@ export function AccountConflictCard(): ReactElement {
             onCancel={closeDialog}
             onConfirm={() => {
               closeDialog();
-              void resolveAccountConflict('replace');
+              void replaceLocalData();
             }}
           />
         </Overlay>

@@ -1,7 +1,9 @@
 import { ApiError } from '@arrivolt/core';
-import { screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
 import { TimeoutError } from 'p-timeout';
 
+import { createTrip, getDemoPlace, planResults } from '../../../../test/factories/demoTrip';
 import { createVehicle } from '../../../../test/factories/vehicle';
 import { RIDER_CREDENTIALS } from '../../../../test/fakes/fakeAuthService';
 import {
@@ -9,8 +11,13 @@ import {
   openTab,
   pressButton,
   renderApp,
+  restartApp,
   user,
 } from '../../../../test/support/renderApp';
+import {
+  createCachedResultsEntries,
+  createDraftEntries,
+} from '../../../../test/support/tripEntries';
 
 async function openAccount(options = {}) {
   const app = await renderApp({ vehicles: [createVehicle()], ...options });
@@ -35,8 +42,8 @@ async function confirmAccountDeletion(password) {
   await pressButton('Delete');
 }
 
-async function signInToOtherAccount() {
-  await openSignedInAccount();
+async function signInToOtherAccount(options) {
+  await openSignedInAccount(options);
   await pressButton(/^Sign out/);
   await submitCredentials({ ...RIDER_CREDENTIALS, email: 'other@example.com' });
 }
@@ -120,7 +127,36 @@ describe('sync status', () => {
   });
 });
 
+describe('a revoked session', () => {
+  it('asks the rider to sign in again', async () => {
+    const { auth } = await renderApp({ auth: { isSignedIn: true } });
+
+    await act(auth.signOut);
+
+    expect(await screen.findByText('Sign in again to keep syncing.')).toBeOnTheScreen();
+  });
+
+  it('is explained on the sign-in form when it ended while the app was closed', async () => {
+    await renderApp({ auth: { isSignedIn: true } });
+
+    await restartApp({ auth: { isSignedIn: false } });
+    await openTab('Settings');
+    await pressButton(/^Account/);
+
+    expect(await screen.findByText('You’ve been signed out')).toBeOnTheScreen();
+  });
+});
+
 describe('signing out', () => {
+  it('does not count as a revoked session', async () => {
+    await openSignedInAccount();
+
+    await pressButton(/^Sign out/);
+    await screen.findByText('Signed out');
+
+    expect(screen.getByText('Your garage on every phone')).toBeOnTheScreen();
+  });
+
   it('keeps the local data', async () => {
     await openSignedInAccount();
 
@@ -144,6 +180,26 @@ describe('signing out', () => {
     await pressButton('Replace');
 
     expect(await screen.findByText('0 vehicles · 0 trips')).toBeOnTheScreen();
+  });
+
+  it("keeps none of the other account's places after a replacement", async () => {
+    const recentPlaces = JSON.stringify({ version: 1, data: [getDemoPlace('Lazise')] });
+    const results = await planResults();
+    await signInToOtherAccount({
+      trips: [createTrip()],
+      storageEntries: [
+        ...createDraftEntries({ results }),
+        ...createCachedResultsEntries('trip-1', results),
+        ['recentPlaces', recentPlaces],
+      ],
+    });
+
+    await pressButton('Replace them with this account’s');
+    await pressButton('Replace');
+    await advanceTime(1000);
+
+    const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(storedEntries.filter(([, text]) => text.includes('Lazise'))).toEqual([]);
   });
 });
 

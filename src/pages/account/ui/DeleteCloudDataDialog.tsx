@@ -2,14 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSyncActions } from '@/features/sync-data';
+import { deleteCloudData } from '@/features/sync-data';
 import { Banner, Dialog, Overlay, showToast } from '@/shared/ui';
 
 import { getErrorReason } from '../model/accountError';
 
 export function DeleteCloudDataDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { deleteCloudData } = useSyncActions();
   const { mutate, isPending, error } = useMutation({
     mutationFn: deleteCloudData,
     onSuccess: () => {

@@ -35,6 +35,7 @@ export function PasswordResetPage({ navigation, route }: PageProps<'PasswordRese
             <Button
               label={t('account.reset.backToSignIn')}
               onPress={() => navigation.popTo('Account')}
+              className="self-stretch"
             />
           </EmptyState>
         ) : (

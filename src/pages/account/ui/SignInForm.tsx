@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useIsSessionExpired } from '@/entities/session';
 import { type Credentials, useDependencies } from '@/shared/dependencies';
 import { useAppNavigation } from '@/shared/navigation';
 import {
@@ -25,6 +26,7 @@ export function SignInForm(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { auth } = useDependencies();
+  const isSessionExpired = useIsSessionExpired();
   const [mode, setMode] = useState<SignInMode>('signIn');
   const { form, isPending, errorReason, submitForm, clearErrors } = useAuthForm<Credentials>({
     schema: credentialSchemas[mode],
@@ -39,11 +41,21 @@ export function SignInForm(): ReactElement {
 
   return (
     <FormLayout>
-      <EmptyState
-        picture={<IconTile icon="cloud-sync-outline" shape="circle" size={64} />}
-        title={t('account.introTitle')}
-        message={t('account.introMessage')}
-      />
+      {isSessionExpired ? (
+        <EmptyState
+          picture={
+            <IconTile icon="account-clock-outline" tone="warning" shape="circle" size={64} />
+          }
+          title={t('account.sessionExpiry.title')}
+          message={t('account.sessionExpiry.message')}
+        />
+      ) : (
+        <EmptyState
+          picture={<IconTile icon="cloud-sync-outline" shape="circle" size={64} />}
+          title={t('account.introTitle')}
+          message={t('account.introMessage')}
+        />
+      )}
       <SegmentedControl
         accessibilityLabel={t('account.title')}
         options={MODES.map((value) => ({ value, label: t(`account.${value}`) }))}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/entities/preferences';
-import { type SyncState, type SyncStatus, useSyncActions } from '@/features/sync-data';
+import { resumeSync, syncNow, type SyncState, type SyncStatus } from '@/features/sync-data';
 import { Button, Card, Dialog, IconTile, Overlay, RowContent, Text } from '@/shared/ui';
 
 const STATE_TILES = {
@@ -28,7 +28,6 @@ export function SyncCard({
 }: SyncCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatTime } = useFormatter();
-  const { syncNow, resumeSync } = useSyncActions();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   const isPaused = state === 'paused';

@@ -15,11 +15,15 @@ export const account: Translation<typeof source> = {
   hidePassword: 'Passwort verbergen',
   passwordRequired: 'Gib dein Passwort ein',
   dataKept: 'Deine Daten sind weiterhin auf diesem Handy.',
+  sessionExpiry: {
+    title: 'Du wurdest abgemeldet',
+    message: 'Melde dich erneut an, um weiter zu synchronisieren.',
+  },
   errors: {
-    invalidEmail: 'Gib eine E-Mail wie name@example.com ein',
+    invalidEmail: 'Gib eine Adresse wie name@example.com ein',
     wrongCredentials: 'E-Mail oder Passwort ist falsch',
     wrongPassword: 'Falsches Passwort',
-    emailInUse: 'Zu dieser E-Mail gibt es schon ein Konto',
+    emailInUse: 'Zu dieser Adresse gibt es schon ein Konto',
     weakPassword: 'Wähle ein stärkeres Passwort',
     accountDisabled: 'Dieses Konto wurde gesperrt',
     sessionExpired: 'Melde dich erneut an, um fortzufahren',
@@ -31,7 +35,7 @@ export const account: Translation<typeof source> = {
   reset: {
     link: 'Passwort vergessen?',
     title: 'Passwort zurücksetzen',
-    message: 'Gib deine E-Mail ein. Wir schicken dir einen Link, mit dem du ein neues wählst.',
+    message: 'Gib deine E-Mail-Adresse ein. Wir schicken dir einen Link für ein neues Passwort.',
     send: 'Link senden',
     sentTitle: 'Schau in dein Postfach',
     sentMessage: 'Wenn es zu {{email}} ein Konto gibt, ist der Link unterwegs.',
@@ -55,9 +59,9 @@ export const account: Translation<typeof source> = {
     neverSynced: 'Noch nicht synchronisiert',
     pendingCount_one: '{{count}} Änderung wartet auf diesem Handy.',
     pendingCount_other: '{{count}} Änderungen warten auf diesem Handy.',
-    rejectedCount_one: '{{count}} Eintrag wurde nicht synchronisiert und bleibt auf diesem Handy.',
+    rejectedCount_one: '{{count}} Eintrag wurde nicht synchronisiert. Suche nach einem App-Update.',
     rejectedCount_other:
-      '{{count}} Einträge wurden nicht synchronisiert und bleiben auf diesem Handy.',
+      '{{count}} Einträge wurden nicht synchronisiert. Suche nach einem App-Update.',
     pausedMessage:
       'Deine Cloud-Daten wurden gelöscht. Bis du erneut synchronisierst, wird nichts hochgeladen.',
     syncNow: 'Jetzt synchronisieren',

@@ -12,6 +12,10 @@ export const account = {
   hidePassword: 'Hide password',
   passwordRequired: 'Enter your password',
   dataKept: 'Your data is still on this phone.',
+  sessionExpiry: {
+    title: 'You’ve been signed out',
+    message: 'Sign in again to keep syncing.',
+  },
   errors: {
     invalidEmail: 'Enter an email like name@example.com',
     wrongCredentials: 'Wrong email or password',
@@ -52,8 +56,8 @@ export const account = {
     neverSynced: 'Not synced yet',
     pendingCount_one: '{{count}} change is waiting on this phone.',
     pendingCount_other: '{{count}} changes are waiting on this phone.',
-    rejectedCount_one: '{{count}} item couldn’t be synced and stays on this phone.',
-    rejectedCount_other: '{{count}} items couldn’t be synced and stay on this phone.',
+    rejectedCount_one: '{{count}} item couldn’t be synced. Check for an app update.',
+    rejectedCount_other: '{{count}} items couldn’t be synced. Check for an app update.',
     pausedMessage: 'Your cloud data was deleted. Nothing is uploaded until you sync again.',
     syncNow: 'Sync now',
     resumeTitle: 'Start syncing again?',

@@ -15,6 +15,10 @@ export const account: Translation<typeof source> = {
   hidePassword: 'Ocultar contraseña',
   passwordRequired: 'Escribe tu contraseña',
   dataKept: 'Tus datos siguen en este teléfono.',
+  sessionExpiry: {
+    title: 'Tu sesión ha caducado',
+    message: 'Vuelve a iniciar sesión para seguir sincronizando.',
+  },
   errors: {
     invalidEmail: 'Escribe un correo como nombre@example.com',
     wrongCredentials: 'Correo o contraseña incorrectos',
@@ -46,7 +50,7 @@ export const account: Translation<typeof source> = {
       synced: 'Todo está sincronizado',
       pending: 'Pendiente de sincronizar',
       syncing: 'Sincronizando…',
-      offline: 'Sin conexión — se sincronizará al volver',
+      offline: 'Sin conexión — se sincronizará al reconectar',
       failed: 'No se pudo sincronizar',
       paused: 'Sincronización en pausa',
       partial: 'Casi todo está sincronizado',
@@ -55,8 +59,9 @@ export const account: Translation<typeof source> = {
     neverSynced: 'Aún sin sincronizar',
     pendingCount_one: '{{count}} cambio pendiente en este teléfono.',
     pendingCount_other: '{{count}} cambios pendientes en este teléfono.',
-    rejectedCount_one: '{{count}} elemento no se sincronizó y sigue en este teléfono.',
-    rejectedCount_other: '{{count}} elementos no se sincronizaron y siguen en este teléfono.',
+    rejectedCount_one: '{{count}} elemento no se sincronizó. Busca una actualización de la app.',
+    rejectedCount_other:
+      '{{count}} elementos no se sincronizaron. Busca una actualización de la app.',
     pausedMessage:
       'Tus datos en la nube se eliminaron. No se subirá nada hasta que vuelvas a sincronizar.',
     syncNow: 'Sincronizar ahora',

@@ -15,6 +15,10 @@ export const account: Translation<typeof source> = {
   hidePassword: 'Masquer le mot de passe',
   passwordRequired: 'Saisissez votre mot de passe',
   dataKept: 'Vos données sont toujours sur ce téléphone.',
+  sessionExpiry: {
+    title: 'Votre session a expiré',
+    message: 'Reconnectez-vous pour reprendre la synchronisation.',
+  },
   errors: {
     invalidEmail: 'Saisissez un e-mail comme nom@example.com',
     wrongCredentials: 'E-mail ou mot de passe incorrect',
@@ -55,9 +59,9 @@ export const account: Translation<typeof source> = {
     neverSynced: 'Pas encore synchronisé',
     pendingCount_one: '{{count}} modification en attente sur ce téléphone.',
     pendingCount_other: '{{count}} modifications en attente sur ce téléphone.',
-    rejectedCount_one: '{{count}} élément n’a pas été synchronisé et reste sur ce téléphone.',
+    rejectedCount_one: '{{count}} élément n’a pas été synchronisé. Vérifiez que l’app est à jour.',
     rejectedCount_other:
-      '{{count}} éléments n’ont pas été synchronisés et restent sur ce téléphone.',
+      '{{count}} éléments n’ont pas été synchronisés. Vérifiez que l’app est à jour.',
     pausedMessage:
       'Vos données cloud ont été supprimées. Rien n’est envoyé tant que vous ne synchronisez pas.',
     syncNow: 'Synchroniser',

@@ -15,6 +15,10 @@ export const account: Translation<typeof source> = {
   hidePassword: 'Nascondi password',
   passwordRequired: 'Inserisci la password',
   dataKept: 'I tuoi dati sono ancora su questo telefono.',
+  sessionExpiry: {
+    title: 'La sessione è scaduta',
+    message: 'Accedi di nuovo per continuare a sincronizzare.',
+  },
   errors: {
     invalidEmail: 'Inserisci un’email come nome@example.com',
     wrongCredentials: 'Email o password errata',
@@ -55,9 +59,10 @@ export const account: Translation<typeof source> = {
     neverSynced: 'Non ancora sincronizzato',
     pendingCount_one: '{{count}} modifica in attesa su questo telefono.',
     pendingCount_other: '{{count}} modifiche in attesa su questo telefono.',
-    rejectedCount_one: '{{count}} elemento non è stato sincronizzato e resta su questo telefono.',
+    rejectedCount_one:
+      '{{count}} elemento non è stato sincronizzato. Controlla che l’app sia aggiornata.',
     rejectedCount_other:
-      '{{count}} elementi non sono stati sincronizzati e restano su questo telefono.',
+      '{{count}} elementi non sono stati sincronizzati. Controlla che l’app sia aggiornata.',
     pausedMessage:
       'I tuoi dati nel cloud sono stati eliminati. Non verrà caricato nulla finché non sincronizzi di nuovo.',
     syncNow: 'Sincronizza ora',

@@ -14,6 +14,10 @@ export const account: Translation<typeof source> = {
   hidePassword: '隐藏密码',
   passwordRequired: '请输入密码',
   dataKept: '你的数据仍保存在本机。',
+  sessionExpiry: {
+    title: '登录已过期',
+    message: '请重新登录以继续同步。',
+  },
   errors: {
     invalidEmail: '请输入有效邮箱，如 name@example.com',
     wrongCredentials: '邮箱或密码错误',
@@ -51,7 +55,7 @@ export const account: Translation<typeof source> = {
     lastSync: '上次同步：{{day}} {{time}}',
     neverSynced: '尚未同步',
     pendingCount_other: '本机有 {{count}} 项更改待同步。',
-    rejectedCount_other: '有 {{count}} 项无法同步，仍保存在本机。',
+    rejectedCount_other: '有 {{count}} 项无法同步，请检查应用更新。',
     pausedMessage: '云端数据已删除。再次同步前不会上传任何内容。',
     syncNow: '立即同步',
     resumeTitle: '要恢复同步吗？',
