@@ -19,6 +19,7 @@ export const errorResponseSchema = z.object({
     code: serverErrorCodeSchema,
     message: z.string(),
     legIndex: z.int().optional(),
+    waypointIndex: z.int().optional(),
   }),
 });
 
@@ -30,6 +31,8 @@ export type ApiErrorCode = ServerErrorCode | 'timeout' | 'networkError';
 interface ApiErrorOptions {
   /** The leg that caused `noRoute`, `noRoadNearby` or `routeTooLong`. */
   legIndex?: number;
+  /** The waypoint that caused `noRoadNearby`. */
+  waypointIndex?: number;
   cause?: unknown;
 }
 
@@ -37,11 +40,17 @@ interface ApiErrorOptions {
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
   readonly legIndex: number | undefined;
+  readonly waypointIndex: number | undefined;
 
-  constructor(code: ApiErrorCode, message: string, { legIndex, cause }: ApiErrorOptions = {}) {
+  constructor(
+    code: ApiErrorCode,
+    message: string,
+    { legIndex, waypointIndex, cause }: ApiErrorOptions = {}
+  ) {
     super(message, { cause });
     this.name = 'ApiError';
     this.code = code;
     this.legIndex = legIndex;
+    this.waypointIndex = waypointIndex;
   }
 }
