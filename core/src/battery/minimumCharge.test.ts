@@ -95,7 +95,7 @@ describe('findMinimumChargeTargetPct', () => {
     expect(await findTargetAtFirstStop([0, 30])).toBeNull();
   });
 
-  it('shortens a dwell of 107 min to 13 min with 5 kWh at 1.5 kW', async () => {
+  it('shortens the dwell from 26.5 % with 5 kWh at 1.5 kW from 107 min to 13 min', async () => {
     const vehicle = createVehicle({ capacityKwh: 5, consumptionWhKm: 50, chargerPowerKw: 1.5 });
     const slowSettings = createBatterySettings({ vehicle });
     const route = await planRoadRoute([0, { km: 73.5, chargeTargetPct: 80 }, 90.8], slowSettings);
@@ -103,6 +103,9 @@ describe('findMinimumChargeTargetPct', () => {
     const targetPct = findMinimumChargeTargetPct(route, 'waypoint-1', slowSettings);
     const shortenedRoute = applyChargeTarget(route, 'waypoint-1', targetPct, slowSettings);
 
-    expect([route.legs[0].dwellS / 60, shortenedRoute.legs[0].dwellS / 60]).toEqual([107, 13]);
+    expect([route.legs[0], shortenedRoute.legs[0]]).toMatchObject([
+      { arrivalPct: 26.5, chargeTargetPct: 80, dwellS: 6420 },
+      { arrivalPct: 26.5, chargeTargetPct: 33, dwellS: 780 },
+    ]);
   });
 });

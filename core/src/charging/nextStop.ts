@@ -1,7 +1,11 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { maxBy } from 'es-toolkit/array/maxBy';
 
-import { type BatterySettings, DEFAULT_CHARGE_TARGET_PCT } from '../battery/stateOfCharge';
+import {
+  type BatterySettings,
+  countLegsToNextCharge,
+  DEFAULT_CHARGE_TARGET_PCT,
+} from '../battery/stateOfCharge';
 import { getItem } from '../math/getItem';
 import type { Leg } from '../schemas/routeOption';
 import type { Candidate } from './candidates';
@@ -62,10 +66,26 @@ export function findNextStop(
   const candidates = candidatesAhead
     .filter((candidate) => candidate.legIndex < startedLegs.length)
     .filter((candidate) => predictArrivalPct(candidate) < DEFAULT_CHARGE_TARGET_PCT);
+
+  // Ignores the reserve: the arrival need only exceed 0 % and `breachedLeg.arrivalPct`.
+  function findFirstCharger(breachedLeg: PredictedLeg): Candidate | undefined {
+    const reachableCandidates = candidates
+      .filter((candidate) => predictArrivalPct(candidate) > Math.max(0, breachedLeg.arrivalPct))
+      .sort((first, second) => getRidingDistanceM(first) - getRidingDistanceM(second));
+    return findHelpfulCandidate(reachableCandidates, (candidate) =>
+      raisesArrival(candidate, breachedLeg)
+    );
+  }
+
+  // No charger can lie before the reserve point when that point is the origin.
+  if (stops.length === 0 && settings.startChargePct <= settings.reservePct) {
+    const stop = findFirstCharger(getItem(legs, countLegsToNextCharge(directLegs) - 1));
+    if (stop) return stop;
+  }
+
   const rankedCandidates = candidates
     .filter((candidate) => predictArrivalPct(candidate) >= settings.reservePct)
     .sort((first, second) => getNetProgressM(second) - getNetProgressM(first));
-
   for (const breachedLeg of startedLegs.filter((leg) => leg.arrivalPct < settings.reservePct)) {
     const stop = findHelpfulCandidate(rankedCandidates, (candidate) =>
       raisesArrival(candidate, breachedLeg)
@@ -73,12 +93,5 @@ export function findNextStop(
     if (stop) return stop;
   }
 
-  // Only an otherwise unreachable route takes a charger that is reached below the reserve.
-  if (!unreachableLeg) return undefined;
-  const reachableCandidates = candidates
-    .filter((candidate) => predictArrivalPct(candidate) > 0)
-    .sort((first, second) => getRidingDistanceM(first) - getRidingDistanceM(second));
-  return findHelpfulCandidate(reachableCandidates, (candidate) =>
-    raisesArrival(candidate, unreachableLeg)
-  );
+  return unreachableLeg && findFirstCharger(unreachableLeg);
 }

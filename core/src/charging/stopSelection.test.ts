@@ -210,6 +210,42 @@ describe('without a charger before the reserve point', () => {
   });
 });
 
+describe('with startChargePct at or below reservePct', () => {
+  it.each([15, 14])('takes the first charger from %d %%', async (startChargePct) => {
+    const route = await planWithChargers([0, 5], createChargers(3, 1), { startChargePct });
+
+    expect([route.chargingStatus, getChargerIds(route)]).toEqual(['added', ['node-1']]);
+  });
+
+  it('takes a first charger that lies past the first stop', async () => {
+    const route = await planWithChargers([0, 1, 5], createChargers(2), { startChargePct: 15 });
+
+    expect([route.chargingStatus, getChargerIds(route)]).toEqual(['added', ['node-2']]);
+  });
+
+  it('takes the first charger as well as one after a charge target', async () => {
+    const positions = [0, { km: 5, chargeTargetPct: 100 }, 50];
+
+    const route = await planWithChargers(positions, createChargers(1, 35), { startChargePct: 15 });
+
+    expect(getChargerIds(route)).toEqual(['node-1', 'node-35']);
+  });
+
+  it('takes no charger that is reached with less charge than the destination', async () => {
+    const chargers = [createRoadCharger(0.5, { offsetKm: 1 })];
+
+    const route = await planWithChargers([0, 2], chargers, { startChargePct: 15 });
+
+    expect(getChargerIds(route)).toEqual([]);
+  });
+
+  it('takes no second charger below the reserve', async () => {
+    const route = await planWithChargers([0, 32], createChargers(1, 29), { startChargePct: 15 });
+
+    expect([route.chargingStatus, getChargerIds(route)]).toEqual(['notFound', ['node-1']]);
+  });
+});
+
 describe('excluded chargers', () => {
   it('exclude every station of the same site', async () => {
     const chargers = createChargers(29.7, 29.95, 30, 30.05);
