@@ -6,27 +6,23 @@ import {
   CaptionView,
   getCaptionFrame,
   getMarkerCaptions,
-  type MapCamera,
   type MapMarker,
   positionCaptions,
+  type Viewport,
 } from '@/shared/map';
 
 import { BitmapMarker } from './BitmapMarker';
-import { createViewport } from './googleCamera';
 
 interface GoogleCaptionsProps {
   markers: MapMarker[];
-  camera: MapCamera;
-  mapWidth: number;
+  viewport: Viewport;
 }
 
 export const GoogleCaptions = memo(function GoogleCaptions({
   markers,
-  camera,
-  mapWidth,
+  viewport,
 }: GoogleCaptionsProps): ReactElement[] {
   const colorScheme = useColorScheme();
-  const viewport = createViewport(camera, mapWidth);
   const captions = positionCaptions(getMarkerCaptions(markers), markers, viewport);
   return captions.map(({ id, coordinate, ...caption }) => (
     <BitmapMarker

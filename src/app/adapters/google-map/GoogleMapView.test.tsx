@@ -18,7 +18,7 @@ const STOP = {
 const LINE = { id: 'route', coordinates: [VERONA, LAZISE], color: 'primary', width: 5, zIndex: 1 };
 
 const animateCamera = jest.spyOn(MapView.prototype, 'animateCamera').mockReturnValue(undefined);
-jest
+const getCamera = jest
   .spyOn(MapView.prototype, 'getCamera')
   .mockResolvedValue({ center: { latitude: 45.5, longitude: 10.7 }, zoom: 12 });
 
@@ -44,9 +44,14 @@ async function emitNativeEvent(handlerName, nativeEvent = {}) {
   await act(async () => screen.root.props[handlerName]({ nativeEvent }));
 }
 
+function waitForCameraCommand() {
+  act(() => jest.advanceTimersByTime(50));
+}
+
 async function renderReadyMap(props) {
   render(createMap(props));
   await emitNativeEvent('onMapReady');
+  waitForCameraCommand();
   animateCamera.mockClear();
 }
 
@@ -66,6 +71,7 @@ it("pads the map by the insets, which keeps Google's logo above the sheet", () =
 
 it('sends no camera command before the map is ready', () => {
   render(createMap());
+  waitForCameraCommand();
 
   expect(animateCamera).not.toHaveBeenCalled();
 });
@@ -74,6 +80,7 @@ it('animates to a new camera', async () => {
   await renderReadyMap();
 
   screen.rerender(createMap({ camera: { center: LAZISE, zoom: 12 } }));
+  waitForCameraCommand();
 
   expect(animateCamera).toHaveBeenCalledWith(
     { center: { latitude: 45.5057, longitude: 10.7326 }, zoom: 12, heading: 0, pitch: 0 },
@@ -81,10 +88,29 @@ it('animates to a new camera', async () => {
   );
 });
 
+it('sends no camera command in the frame that changes the padding', async () => {
+  await renderReadyMap();
+
+  screen.rerender(createMap({ bottomInset: 500 }));
+  act(() => jest.advanceTimersByTime(17));
+
+  expect(animateCamera).not.toHaveBeenCalled();
+});
+
+it('repeats the camera command when the map is ready again', async () => {
+  await renderReadyMap();
+
+  await emitNativeEvent('onMapReady');
+  waitForCameraCommand();
+
+  expect(animateCamera).toHaveBeenCalledTimes(1);
+});
+
 it('does not move when only the lines change', async () => {
   await renderReadyMap();
 
   screen.rerender(createMap({ lines: [LINE] }));
+  waitForCameraCommand();
 
   expect(animateCamera).not.toHaveBeenCalled();
 });
@@ -148,3 +174,13 @@ it.each([
     expect(onGestureEnd.mock.calls).toEqual(expectedCalls);
   }
 );
+
+it('reports no gesture when the native map no longer exists', async () => {
+  const onGestureEnd = jest.fn();
+  await renderReadyMap({ onGestureEnd });
+  getCamera.mockRejectedValueOnce(new Error('map view is null'));
+
+  await getLibraryProps(MapView).onRegionChangeComplete({}, { isGesture: true });
+
+  expect(onGestureEnd).not.toHaveBeenCalled();
+});

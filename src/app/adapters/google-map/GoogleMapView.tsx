@@ -1,19 +1,24 @@
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
 
-import { type MapCamera, type MapViewProps, useMapSize, useStaticMarkers } from '@/shared/map';
+import {
+  type MapCamera,
+  type MapViewProps,
+  omitCoveredMarkers,
+  useMapSize,
+  useStaticMarkers,
+} from '@/shared/map';
 import { useColors } from '@/shared/theme';
 
-import { convertToGoogleCamera } from './googleCamera';
+import { convertToGoogleCamera, createViewport } from './googleCamera';
 import { GoogleCaptions } from './GoogleCaptions';
 import { GoogleLine } from './GoogleLine';
 import { GoogleMarker } from './GoogleMarker';
 import { createMapStyle } from './mapStyle';
+import { useCameraCommand } from './useCameraCommand';
 
 const EUROPE_CAMERA: MapCamera = { center: { lat: 47, lng: 8 }, zoom: 3.8 };
-const CAMERA_ANIMATION_MS = 350;
 
 export function GoogleMapView({
   camera,
@@ -25,26 +30,21 @@ export function GoogleMapView({
 }: MapViewProps): ReactElement {
   const colors = useColors();
   const mapStyle = useMemo(() => createMapStyle(colors), [colors]);
-  const isMotionReduced = useReducedMotion();
-  const staticMarkers = useStaticMarkers(markers);
   const mapRef = useRef<MapView>(null);
   const [{ width }, handleLayout] = useMapSize();
-  const [isReady, setIsReady] = useState(false);
   const [restingCamera, setRestingCamera] = useState(camera ?? EUROPE_CAMERA);
   const [initialCamera] = useState(() => convertToGoogleCamera(restingCamera));
-
-  // The map ignores a camera command until it is ready.
-  useEffect(() => {
-    if (!isReady || !camera) return;
-    const target = convertToGoogleCamera(camera);
-    if (isMotionReduced) mapRef.current?.setCamera(target);
-    else mapRef.current?.animateCamera(target, { duration: CAMERA_ANIMATION_MS });
-  }, [isReady, camera, topInset, bottomInset, isMotionReduced]);
+  const viewport = useMemo(() => createViewport(restingCamera, width), [restingCamera, width]);
+  const visibleMarkers = omitCoveredMarkers(markers, viewport);
+  const staticMarkers = useStaticMarkers(visibleMarkers);
+  const handleMapReady = useCameraCommand(mapRef, { camera, topInset, bottomInset });
 
   // The event's region has no zoom, and its centre is not exactly the camera's.
   async function handleCameraIdle(isGesture = false): Promise<void> {
-    if (!mapRef.current) return;
-    const { center: position, zoom = restingCamera.zoom } = await mapRef.current.getCamera();
+    // `getCamera` rejects if the screen closes before the map answers.
+    const googleCamera = await mapRef.current?.getCamera().catch(() => undefined);
+    if (!googleCamera) return;
+    const { center: position, zoom = restingCamera.zoom } = googleCamera;
     const center = { lat: position.latitude, lng: position.longitude };
     setRestingCamera({ center, zoom });
     if (isGesture) onGestureEnd(center);
@@ -68,14 +68,14 @@ export function GoogleMapView({
       showsIndoors={false}
       showsMyLocationButton={false}
       onLayout={handleLayout}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={handleMapReady}
       onRegionChangeComplete={(_region, { isGesture }) => handleCameraIdle(isGesture)}
     >
       {lines.map((line) => (
         <GoogleLine key={line.id} line={line} />
       ))}
-      <GoogleCaptions markers={staticMarkers} camera={restingCamera} mapWidth={width} />
-      {markers.map((marker) => (
+      <GoogleCaptions markers={staticMarkers} viewport={viewport} />
+      {visibleMarkers.map((marker) => (
         <GoogleMarker key={marker.id} marker={marker} />
       ))}
     </MapView>
