@@ -1,4 +1,5 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import Slider from '@react-native-community/slider';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
 import { createDailyScooter } from '../factories/demoTrip';
 import { createRoadApi } from '../factories/roadPlan';
@@ -49,5 +50,6 @@ export function getRouteTabs() {
 }
 
 export async function moveSlider(label, valuePct) {
-  await fireEventAsync(screen.getByLabelText(label), 'valueChange', valuePct);
+  const slider = within(screen.getByLabelText(label)).UNSAFE_getByType(Slider);
+  await fireEventAsync(slider, 'valueChange', valuePct);
 }

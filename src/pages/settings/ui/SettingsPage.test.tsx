@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createVehicle } from '../../../../test/factories/vehicle';
@@ -9,6 +9,7 @@ import {
   restartApp,
   user,
 } from '../../../../test/support/renderApp';
+import { moveSlider } from '../../../../test/support/routeResults';
 
 async function openSettings(options = {}) {
   await renderApp(options);
@@ -46,7 +47,7 @@ it('switches the units of a screen that is already open', async () => {
 
 it('keeps the defaults for new trips after a restart', async () => {
   await openSettings();
-  await fireEventAsync(screen.getByLabelText('Default reserve'), 'valueChange', 25);
+  await moveSlider('Default reserve', 25);
   await user.press(screen.getByRole('switch', { name: 'Avoid motorways' }));
 
   await restartApp();
@@ -63,6 +64,15 @@ it('explains the estimates in the chosen units', async () => {
 
   expect(screen.getByText(/^Below 59 °F/)).toBeOnTheScreen();
   expect(screen.getByText(/^Above 43 mph.*68 mph/)).toBeOnTheScreen();
+});
+
+it('states the limits of the weather factors as percentages', async () => {
+  await openSettings();
+
+  await pressButton('How estimates work');
+
+  expect(screen.getByText(/by up to 30 %/)).toBeOnTheScreen();
+  expect(screen.getByText(/adds up to 20 %.*saves up to 10 %/)).toBeOnTheScreen();
 });
 
 it.each([

@@ -1,11 +1,15 @@
 import type { NumberRange } from '@arrivolt/core';
 import Slider from '@react-native-community/slider';
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { clamp } from 'es-toolkit/math/clamp';
+import { memo, type ReactElement } from 'react';
+import { type AccessibilityActionEvent, View } from 'react-native';
 
 import { type ColorName, useColors } from '../../theme';
 import { QuantityText } from '../content/QuantityText';
 import { Text } from '../content/Text';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_STEP_PCT = 5;
 
 interface PercentSliderProps {
   label: string;
@@ -15,7 +19,7 @@ interface PercentSliderProps {
   onChange: (valuePct: number) => void;
 }
 
-export function PercentSlider({
+export const PercentSlider = memo(function PercentSlider({
   label,
   valuePct,
   rangePct,
@@ -23,11 +27,24 @@ export function PercentSlider({
   onChange,
 }: PercentSliderProps): ReactElement {
   const colors = useColors();
-  // The native thumb jumps back if `value` changes during a drag, so the prop is held until release.
-  const [dragStartPct, setDragStartPct] = useState<number | null>(null);
   const quantity = { value: String(valuePct), unit: '%', text: `${valuePct} %` };
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+    onChange(clamp(valuePct + direction * ACCESSIBILITY_STEP_PCT, rangePct.min, rangePct.max));
+  }
+
   return (
-    <View>
+    // On its own, the iOS slider has no label and announces 15 of 0–50 as "30 %".
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuenow={valuePct}
+      aria-valuetext={quantity.text}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+    >
       <View className="flex-row items-center justify-between gap-3">
         <Text variant="bodyStrong" className="shrink">
           {label}
@@ -35,22 +52,20 @@ export function PercentSlider({
         <QuantityText quantity={quantity} />
       </View>
       <Slider
-        accessibilityLabel={label}
-        accessibilityValue={{ ...rangePct, now: valuePct, text: quantity.text }}
-        value={dragStartPct ?? valuePct}
+        importantForAccessibility="no"
+        value={valuePct}
         minimumValue={rangePct.min}
         maximumValue={rangePct.max}
         step={1}
         tapToSeek
-        onSlidingStart={() => setDragStartPct(valuePct)}
         onValueChange={(value) => onChange(Math.round(value))}
-        onSlidingComplete={() => setDragStartPct(null)}
         minimumTrackTintColor={colors[color]}
         maximumTrackTintColor={colors.border}
         thumbTintColor={colors[color]}
         thumbSize={24}
-        style={{ height: 44 }}
+        // `style` goes to a wrapper. A row stretches Android's thin seek bar to the full height.
+        style={{ height: 44, flexDirection: 'row' }}
       />
     </View>
   );
-}
+});
