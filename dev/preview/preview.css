@@ -1,18 +1,25 @@
-/* On a wide window, a phone-sized frame. The transform also confines fixed overlays to it. */
-@media (min-width: 600px) {
-  html {
-    display: grid;
-    place-items: center;
-    background: #dcdeea;
-  }
+body:has(> .phone-frame) {
+  display: grid;
+  place-items: center;
+  background: #dcdeea;
+}
 
-  body {
-    width: 390px;
-    height: 844px !important;
-    max-height: 100vh;
-    clip-path: inset(0 round 32px);
-    transform: translateZ(0);
-  }
+.phone-frame {
+  width: 390px;
+  max-width: 100vw;
+  height: min(844px, 100vh - 32px);
+  border: none;
+  border-radius: 32px;
+  box-shadow: 0 0 0 8px #2d324a;
+}
+
+/* A phone reserves no width for scroll bars, and a drag selects no text. */
+* {
+  scrollbar-width: none;
+}
+
+body {
+  user-select: none;
 }
 
 /* Without this, the browser scrolls instead of passing the touch to the gesture. */

@@ -7,13 +7,10 @@ import type {
 
 const VERONA = { lat: 45.4384, lng: 10.9916 };
 
-function getQueryParameter(name: string): string | null {
-  return new URLSearchParams(window.location.search).get(name);
-}
-
 /** `?location=denied` in the address stands in for a rider who refuses the permission. */
 async function getPermission(): Promise<LocationPermission> {
-  return getQueryParameter('location') === 'denied' ? 'denied' : 'granted';
+  const isDenied = new URLSearchParams(window.location.search).get('location') === 'denied';
+  return isDenied ? 'denied' : 'granted';
 }
 
 export const fixedLocation: LocationService = {
@@ -36,9 +33,7 @@ export async function downloadFile({ name, content, mimeType }: TextFile): Promi
   URL.revokeObjectURL(link.href);
 }
 
-/** `?connectivity=throw` in the address crashes the app at launch, to show the crash screen. */
 export function subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void {
-  if (getQueryParameter('connectivity') === 'throw') throw new Error('connectivity is "throw"');
   const subscription = new AbortController();
   window.addEventListener('online', () => listener(true), { signal: subscription.signal });
   window.addEventListener('offline', () => listener(false), { signal: subscription.signal });
