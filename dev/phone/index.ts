@@ -1,11 +1,15 @@
 import Constants from 'expo-constants';
 import { connectAuthEmulator } from 'firebase/auth';
+import { LogBox } from 'react-native';
 
 import { registerApp } from '@/app';
 import { createFirebaseAuth, createNativeDependencies } from '@/app/adapters';
 
 import { FIREBASE_OPTIONS, getApiEmulatorUrl, getAuthEmulatorUrl } from '../emulators/addresses';
 import { consoleCrashReporter as crashReporter } from '../preview/standIns';
+
+// react-native-draggable-flatlist causes this warning when its data first changes.
+LogBox.ignoreLogs(['InteractionManager has been deprecated']);
 
 const metroAddress = Constants.expoConfig?.hostUri;
 if (!metroAddress) throw new Error('expoConfig.hostUri is not set: load this entry from Metro');

@@ -17,6 +17,12 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('zustand/vanilla', () => jest.requireActual('./resettableStores'));
 
+// react-native-draggable-flatlist causes this warning when its data first changes.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!/^InteractionManager has been deprecated/.test(message)) logWarning(message, ...details);
+};
+
 // React's scheduler must load before this: importing Testing Library replaces an installed fake
 // clock, and the scheduler would keep the `setImmediate` of the discarded one.
 beforeAll(() => {

@@ -3,6 +3,7 @@ import { act, configure, renderAsync, screen, userEvent } from '@testing-library
 import { getLocales } from 'expo-localization';
 
 import { App } from '@/app/bootstrap/App';
+import { cancelPlanning } from '@/features/plan-trip/model/planningStore';
 import { queryClient } from '@/shared/api';
 
 import { createDeviceLocale } from '../factories/deviceLocale';
@@ -38,6 +39,8 @@ async function launchApp({
   languageTag,
   MapView = FakeMapView,
 }) {
+  // A plan that the previous launch left in progress would write its result into this one.
+  cancelPlanning();
   resetStores();
   queryClient.clear();
   getLocales.mockReturnValue([createDeviceLocale(languageTag)]);

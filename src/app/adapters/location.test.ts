@@ -1,4 +1,5 @@
 import ExpoLocation from 'expo-location/build/ExpoLocation';
+import { Linking } from 'react-native';
 
 import { locationService } from './location';
 
@@ -52,4 +53,10 @@ it('returns null when location services are disabled', async () => {
   );
 
   expect(await locationService.getPosition()).toBeNull();
+});
+
+it('opens the system settings of the app', async () => {
+  await locationService.openSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
