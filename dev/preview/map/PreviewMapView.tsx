@@ -1,10 +1,12 @@
 import { getDistanceM } from '@arrivolt/core';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { type ReactElement, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import {
   convertScaleToZoom,
   type MapViewProps,
+  omitCoveredMarkers,
   projectCoordinate,
   unprojectPoint,
   useMapSize,
@@ -17,7 +19,7 @@ import { demoRegion } from '../../demo-region';
 import { BaseMap } from './BaseMap';
 import { CaptionLayer } from './CaptionLayer';
 import { Grid } from './Grid';
-import { LineLayer } from './LineLayer';
+import { PreviewLine } from './PreviewLine';
 import { PreviewMarker } from './PreviewMarker';
 import { usePanZoom } from './usePanZoom';
 
@@ -33,7 +35,6 @@ export function PreviewMapView({
   onGestureEnd,
 }: MapViewProps): ReactElement {
   const colors = useColors();
-  const staticMarkers = useStaticMarkers(markers);
   const svgRef = useRef<SVGSVGElement>(null);
   const [{ width, height }, handleLayout] = useMapSize();
   const centerPoint = { x: width / 2, y: (topInset + height - bottomInset) / 2 };
@@ -49,6 +50,8 @@ export function PreviewMapView({
     }),
     [transform, width]
   );
+  const visibleMarkers = omitCoveredMarkers(markers, viewport);
+  const staticMarkers = useStaticMarkers(visibleMarkers);
   const zoom = convertScaleToZoom(transform.k);
   // Fewer town names keep a route clear.
   const townZoom = lines.length > 0 ? zoom - 1 : zoom;
@@ -56,8 +59,9 @@ export function PreviewMapView({
     x: transform.invertX(centerPoint.x),
     y: transform.invertY(centerPoint.y),
   });
+  const visibleRadiusM = width / 2 / transform.k;
   const isOutsideRegion = demoRegion.places.every(
-    (town) => getDistanceM(town, center) > DEMO_REGION_MARGIN_M
+    (town) => getDistanceM(town, center) > visibleRadiusM + DEMO_REGION_MARGIN_M
   );
 
   return (
@@ -77,7 +81,9 @@ export function PreviewMapView({
       >
         {isOutsideRegion && <Grid transform={transform} />}
         <BaseMap viewport={viewport} zoom={zoom} />
-        <LineLayer lines={lines} viewport={viewport} />
+        {sortBy(lines, ['zIndex']).map((line) => (
+          <PreviewLine key={line.id} line={line} viewport={viewport} />
+        ))}
       </svg>
       <View style={{ position: 'absolute', pointerEvents: 'none' }}>
         <CaptionLayer
@@ -86,7 +92,7 @@ export function PreviewMapView({
           zoom={townZoom}
           topInset={topInset}
         />
-        {markers.map((marker) => (
+        {visibleMarkers.map((marker) => (
           <PreviewMarker key={marker.id} marker={marker} viewport={viewport} />
         ))}
       </View>

@@ -56,15 +56,15 @@ function MarkerShape({ kind, pinText }: MarkerViewProps): ReactElement {
     case 'reserve':
       return (
         <G {...outline}>
-          <Circle r={9} fill={colors.warningGraphic} />
-          <Path d="M0 -4V0.5M0 3.9V4" />
+          <Circle r={8} fill={colors.warningGraphic} />
+          <Path d="M0 -3.5V0.2M0 3.4V3.5" />
         </G>
       );
     case 'empty':
       return (
         <G {...outline}>
-          <Circle r={9} fill={colors.dangerGraphic} />
-          <Path d="M-3 -3L3 3M3 -3L-3 3" />
+          <Circle r={8} fill={colors.dangerGraphic} />
+          <Path d="M-2.5 -2.5L2.5 2.5M2.5 -2.5L-2.5 2.5" />
         </G>
       );
     case 'cursor':

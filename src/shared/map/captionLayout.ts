@@ -3,7 +3,7 @@ import type { Coordinate } from '@arrivolt/core';
 import type { ColorName } from '../theme';
 import { estimateCaptionWidth, truncateCaption } from './captionText';
 import type { MapMarker } from './mapViewProps';
-import { type Frame, getMarkerFrame } from './markerFrame';
+import { type Frame, getMarkerFrame, offsetFrame } from './markerFrame';
 import type { Point } from './mercator';
 
 export interface Caption {
@@ -37,10 +37,6 @@ export function getCaptionFrame({
   const width = gap + estimateCaptionWidth(text) + HALO_WIDTH;
   const left = side === 'right' ? 0 : -width;
   return { left, top: -CAPTION_HEIGHT / 2, width, height: CAPTION_HEIGHT };
-}
-
-export function offsetFrame(frame: Frame, { x, y }: Point): Frame {
-  return { ...frame, left: frame.left + x, top: frame.top + y };
 }
 
 function getTextFrame(caption: PositionedCaption): Frame {

@@ -1,15 +1,21 @@
-export { type Bounds, fitCamera, getBounds, type Size } from './cameraFit';
+export { type Bounds, type FitArea, fitCamera, getBounds, type ToolbarWidths } from './cameraFit';
 export {
   type Caption,
   getCaptionFrame,
   getMarkerCaptions,
-  offsetFrame,
   positionCaptions,
   type Viewport,
 } from './captionLayout';
 export { CaptionView } from './CaptionView';
+export { omitCoveredMarkers } from './coveredMarkers';
 export type { MapCamera, MapLine, MapMarker, MapViewProps } from './mapViewProps';
-export { CAPTION_Z_INDEX, type Frame, getMarkerFrame, MARKER_Z_INDEXES } from './markerFrame';
+export {
+  CAPTION_Z_INDEX,
+  type Frame,
+  getMarkerFrame,
+  MARKER_Z_INDEXES,
+  offsetFrame,
+} from './markerFrame';
 export { MarkerView } from './MarkerView';
 export {
   convertScaleToZoom,

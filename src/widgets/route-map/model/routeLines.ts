@@ -4,6 +4,8 @@ import { STATUS_STYLES } from '@/entities/route';
 import type { MapLine } from '@/shared/map';
 
 const ROUTE_WIDTH = 5;
+/** Where a trip uses a road twice, the worse status is on top. */
+const SEGMENT_Z_INDEXES = { belowReserve: 4, unreachable: 5 };
 
 export function createAlternativeLine(routeIndex: number, coordinates: Coordinate[]): MapLine {
   return {
@@ -29,7 +31,7 @@ export function createSelectedLines(path: RoutePath, segments: BatterySegment[])
           coordinates: path.sliceBetween(startM, endM),
           color: STATUS_STYLES[status].lineColor,
           width: ROUTE_WIDTH,
-          zIndex: 4,
+          zIndex: SEGMENT_Z_INDEXES[status],
         }
   );
   return [

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { type Bounds, fitCamera, type MapCamera, type Size } from '@/shared/map';
+import type { MapCamera } from '@/shared/map';
 
 interface FittedCamera {
   camera: MapCamera | null;
@@ -10,11 +10,19 @@ interface FittedCamera {
   restoreCamera: () => void;
 }
 
-export function useFittedCamera(bounds: Bounds | null, { width, height }: Size): FittedCamera {
-  const camera = useMemo(
-    () => bounds && fitCamera(bounds, { width, height }),
-    [bounds, width, height]
+/** Returns the same object while the values of `camera` are equal: a new one moves the map. */
+function useStableCamera(camera: MapCamera | null): MapCamera | null {
+  const { lat = 0, lng = 0 } = camera?.center ?? {};
+  const zoom = camera?.zoom;
+  return useMemo(
+    () => (zoom === undefined ? null : { center: { lat, lng }, zoom }),
+    [lat, lng, zoom]
   );
+}
+
+/** Follows `fit` until the rider moves the map. */
+export function useFittedCamera(fit: MapCamera | null): FittedCamera {
+  const camera = useStableCamera(fit);
   const [releasedCamera, setReleasedCamera] = useState<MapCamera | null>(null);
   const isReleased = camera !== null && camera === releasedCamera;
   return {

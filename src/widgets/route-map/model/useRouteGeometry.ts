@@ -23,16 +23,14 @@ function getCorners(bounds: Bounds | null): Coordinate[] {
   ];
 }
 
-/** Both results keep their identity until a polyline or a waypoint's position changes. */
+/** `paths` keeps its identity until a polyline changes. */
 export function useRouteGeometry(
   routes: readonly RouteOption[],
   waypoints: readonly Coordinate[]
 ): RouteGeometry {
   const getStablePolylines = useShallow(getPolylines);
-  const getStableBounds = useShallow(getBounds);
-
   const polylines = getStablePolylines(routes);
   const paths = useMemo(() => polylines.map((polyline) => decodePolyline(polyline)), [polylines]);
   const corners = useMemo(() => getCorners(getBounds(paths.flat())), [paths]);
-  return { paths, bounds: getStableBounds([...corners, ...waypoints]) };
+  return { paths, bounds: getBounds([...corners, ...waypoints]) };
 }

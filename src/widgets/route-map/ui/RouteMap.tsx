@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDependencies } from '@/shared/dependencies';
-import { useMapSize } from '@/shared/map';
+import { fitCamera, type ToolbarWidths, useMapSize } from '@/shared/map';
 import { IconButton } from '@/shared/ui';
 
 import { createAlternativeLine } from '../model/routeLines';
@@ -24,6 +24,8 @@ interface RouteMapProps {
   cursorDistanceM?: number | null;
   /** The height of the status bar and the controls under it. */
   topInset: number;
+  /** With it, a pin can rise between those controls. */
+  toolbarWidths?: ToolbarWidths;
   /** The height of the sheet. */
   bottomInset: number;
 }
@@ -37,6 +39,7 @@ export function RouteMap({
   onSelectRoute,
   cursorDistanceM = null,
   topInset,
+  toolbarWidths,
   bottomInset,
 }: RouteMapProps): ReactElement {
   const { t } = useTranslation();
@@ -46,9 +49,10 @@ export function RouteMap({
   const selectedRoute = routes[selectedRouteIndex];
   const visibleRoutes = routes.filter((route) => onSelectRoute || route === selectedRoute);
   const { paths, bounds } = useRouteGeometry(visibleRoutes, waypoints);
-  const fit = useFittedCamera(bounds, { width, height: height - topInset - bottomInset });
   const selectedLayer = useSelectedRouteLayer(selectedRoute, batterySettings, cursorDistanceM);
   const waypointMarkers = useMemo(() => createWaypointMarkers(waypoints, t), [waypoints, t]);
+  const area = { width, height: height - topInset - bottomInset, toolbarWidths };
+  const fit = useFittedCamera(bounds && fitCamera(bounds, waypointMarkers, area));
 
   const alternativeLines = paths.flatMap((coordinates, routeIndex) => {
     if (!onSelectRoute || routeIndex === selectedRouteIndex) return [];
