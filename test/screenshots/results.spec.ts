@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { fakeProviders } from '../../dev/fakes';
 import { FAILURE, injectFaults } from '../../dev/fakes/faults';
 import { getButton, getVisibleText, tapButton } from '../e2e/support/app';
+import { waitForSheet } from '../e2e/support/sheet';
 import { dragByTouch } from '../e2e/support/touch';
 import { createDailyScooter, createDemoWaypoints, planResults } from '../factories/demoTrip';
 import { createStraightRoute } from '../factories/straightRoad';
@@ -17,7 +18,8 @@ async function showResults({ page, t, launchApp }, results, appOptions = {}) {
   // A tap on a sheet that is still off screen would scroll the whole page.
   await expect(resultCard).toBeInViewport();
   await resultCard.tap();
-  await expect(page.getByRole('tab', { name: '%' }).first()).toBeInViewport();
+  await getButton(page, t('results.selectRoute')).waitFor();
+  await waitForSheet(page, t('map.resizeSheet'));
 }
 
 defineScenario('route results with a charging stop', async (scenario) => {
@@ -43,7 +45,7 @@ defineScenario('route results below the reserve', async (scenario) => {
   await showResults(scenario, await planResults());
   await captureScreen('results-below-reserve');
 
-  await tapButton(page, t('results.batteryChip', { charge: '85 %' }));
+  await page.getByRole('button', { name: t('results.batteryChip', { charge: '85' }) }).tap();
   await captureScreen('results-recalculation-warning');
   await dragByTouch(page.getByRole('slider', { name: t('planning.reserve') }), { deltaX: -120 });
   await captureScreen('results-recalculation');

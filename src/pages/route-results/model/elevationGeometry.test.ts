@@ -17,7 +17,7 @@ describe('getElevationArea', () => {
   it('returns the highest point as the peak', () => {
     const { peak } = getElevationArea(createProfile([100, 1100, 600]), scale);
 
-    expect(peak).toEqual({ x: 1, y: 76, distanceM: 1000, elevationM: 1100 });
+    expect(peak).toEqual({ x: 1, y: 76, elevationM: 1100 });
   });
 
   it('keeps a 25 m hill low', () => {

@@ -11,7 +11,7 @@ const MIN_ELEVATION_SPAN_M = 250;
 
 interface ElevationArea {
   pathData: string;
-  peak: ChartPoint & Pick<ProfilePoint, 'distanceM' | 'elevationM'>;
+  peak: ChartPoint & Pick<ProfilePoint, 'elevationM'>;
 }
 
 export function getElevationArea(
@@ -36,6 +36,6 @@ export function getElevationArea(
       ...profile.map(projectPoint),
       { x: getX(endM), y: PLOT_BOTTOM },
     ]),
-    peak: { ...projectPoint(peak), distanceM: peak.distanceM, elevationM: peak.elevationM },
+    peak: { ...projectPoint(peak), elevationM: peak.elevationM },
   };
 }

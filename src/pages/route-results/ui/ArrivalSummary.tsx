@@ -10,6 +10,7 @@ import { View } from 'react-native';
 
 import { useFormatter, usePreferences } from '@/entities/preferences';
 import { getCompactFractionDigits, StatusBadge } from '@/entities/route';
+import { useHasLargeText } from '@/shared/lib';
 import { Text } from '@/shared/ui';
 
 import { useStatusHaptics } from '../model/useStatusHaptics';
@@ -25,6 +26,7 @@ export function ArrivalSummary({ route, curve, reservePct }: ArrivalSummaryProps
   const { t } = useTranslation();
   const { units } = usePreferences();
   const { formatDistance, formatDuration } = useFormatter();
+  const hasLargeText = useHasLargeText();
   useStatusHaptics(route.status);
 
   function getHeadline(): string {
@@ -45,9 +47,9 @@ export function ArrivalSummary({ route, curve, reservePct }: ArrivalSummaryProps
   }
 
   return (
-    <View className="flex-row items-center gap-3">
+    <View className={hasLargeText ? 'items-start gap-3' : 'flex-row items-center gap-3'}>
       <BatteryGauge route={route} reservePct={reservePct} />
-      <View className="flex-1 items-start gap-1">
+      <View className="max-w-full shrink items-start gap-1">
         <StatusBadge status={route.status} />
         <Text role="heading" variant="title" numberOfLines={3}>
           {getHeadline()}

@@ -25,7 +25,9 @@ export function BatteryChip({ startChargePct, onPress }: BatteryChipProps): Reac
       style={shadows.floating}
     >
       <Icon name="battery-70" size={18} />
-      <Text variant="footnoteStrong">{label}</Text>
+      <Text variant="footnoteStrong" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
       <Icon name="tune-variant" size={16} color="primary" />
     </Pressable>
   );

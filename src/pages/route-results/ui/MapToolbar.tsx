@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '@/shared/ui';
@@ -7,7 +7,12 @@ import { BackButton } from '@/shared/ui';
 import type { ResultsView } from '../model/useResultsView';
 import { BatteryChip } from './BatteryChip';
 
-export function MapToolbar({ view }: { view: ResultsView }): ReactElement | null {
+interface MapToolbarProps {
+  view: ResultsView;
+  onChipLayout: (event: LayoutChangeEvent) => void;
+}
+
+export function MapToolbar({ view, onChipLayout }: MapToolbarProps): ReactElement | null {
   const top = useSafeAreaInsets().top + 8;
   if (view.mode === 'recalculation') return null;
   return (
@@ -16,7 +21,7 @@ export function MapToolbar({ view }: { view: ResultsView }): ReactElement | null
         <BackButton variant="floating" />
       </View>
       {view.mode === 'overview' && (
-        <View className="absolute right-4" style={{ top }}>
+        <View className="absolute right-4" style={{ top }} onLayout={onChipLayout}>
           <BatteryChip
             startChargePct={view.results.request.startChargePct}
             onPress={view.openSliders}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getSelectedRoute } from '@/entities/trip';
+import { getSelectedRoute, setReservePct, setStartChargePct } from '@/entities/trip';
 import { BatterySliders } from '@/features/plan-trip';
 import { Button } from '@/shared/ui';
 
@@ -20,7 +20,12 @@ export function ResultsActions({ view }: { view: ResultsView }): ReactElement {
     case 'recalculation':
       return (
         <View>
-          <BatterySliders />
+          <BatterySliders
+            startChargePct={view.results.request.startChargePct}
+            reservePct={view.results.request.reservePct}
+            onStartChargeChange={setStartChargePct}
+            onReserveChange={setReservePct}
+          />
           <Button label={t('common.done')} onPress={view.closeSliders} />
         </View>
       );

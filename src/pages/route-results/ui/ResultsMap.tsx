@@ -7,6 +7,7 @@ import {
   type TripResults,
   useDraft,
 } from '@/entities/trip';
+import type { ToolbarWidths } from '@/shared/map';
 import { RouteMap } from '@/widgets/route-map';
 
 import { useCursorDistanceM } from '../model/cursorStore';
@@ -15,13 +16,14 @@ interface ResultsMapProps {
   /** Null while a plan is in progress, when the map shows only the draft's waypoints. */
   results: TripResults | null;
   topInset: number;
+  toolbarWidths?: ToolbarWidths;
   bottomInset: number;
 }
 
-export function ResultsMap({ results, ...insets }: ResultsMapProps): ReactElement {
+export function ResultsMap({ results, ...layoutProps }: ResultsMapProps): ReactElement {
   const draft = useDraft();
   const cursorDistanceM = useCursorDistanceM();
-  if (!results) return <RouteMap waypoints={getDraftWaypoints(draft)} {...insets} />;
+  if (!results) return <RouteMap waypoints={getDraftWaypoints(draft)} {...layoutProps} />;
   return (
     <RouteMap
       waypoints={getSelectedRoute(results).waypoints}
@@ -30,7 +32,7 @@ export function ResultsMap({ results, ...insets }: ResultsMapProps): ReactElemen
       batterySettings={results.request}
       onSelectRoute={selectRoute}
       cursorDistanceM={cursorDistanceM}
-      {...insets}
+      {...layoutProps}
     />
   );
 }

@@ -35,11 +35,24 @@ describe('figures', () => {
     expect(screen.getByLabelText('Descent: 0 m')).toBeOnTheScreen();
   });
 
-  it('shows the total time in the tab, and riding and charging time apart', async () => {
+  it('shows the total time, and riding and charging time apart', async () => {
     await planRoadTrip([0, 50], { autoCharge: true, chargers: [createRoadCharger(30)] });
 
-    expect(getRouteTabs()[0]).toHaveAccessibleName('Route 1: 1 h 26, 50 km, 30.0 % on arrival, OK');
+    expect(screen.getByText('1 h 26')).toBeOnTheScreen();
     expect(screen.getByText('1 h 15 riding · 11 min charging, 1 stop')).toBeOnTheScreen();
+  });
+
+  it("includes the charging time in a tab's total", async () => {
+    await planDemoTrip({ autoCharge: true });
+
+    expect(getRouteTabs()[0]).toHaveAccessibleName('Route 1: 3 h 08, 72 km, 62.7 % on arrival, OK');
+  });
+
+  it('shows no tab for a single route', async () => {
+    await planRoadTrip([0, 20]);
+
+    expect(getRouteTabs()).toEqual([]);
+    expect(screen.getByText('No alternative route')).toBeOnTheScreen();
   });
 
   it('shows the temperature and the wind', async () => {
@@ -115,16 +128,24 @@ describe('actions', () => {
 });
 
 describe('live recalculation', () => {
-  it('updates tab, gauge, banner and map from the start charge', async () => {
+  it('updates gauge, banner and map from the start charge', async () => {
     await planRoadTrip([0, 20]);
     await pressButton('Start 100 %');
 
     await moveSlider('Start charge', 60);
 
-    expect(getRouteTabs()[0]).toHaveAccessibleName(/10.0 % on arrival, Below reserve/);
     expect(getGauge()).toHaveTextContent('10.0%');
     expect(screen.getByText('Arrives at 10.0 %, reserve 15 %')).toBeOnTheScreen();
     expect(screen.getByLabelText('Reserve reached after 18.0 km')).toBeOnTheScreen();
+  });
+
+  it('updates the tabs from the start charge', async () => {
+    await planDemoTrip();
+    await pressButton('Start 85 %');
+
+    await moveSlider('Start charge', 100);
+
+    expect(getRouteTabs()[0]).toHaveAccessibleName(/24.9 % on arrival, OK/);
   });
 
   it('updates the status from the reserve while offline', async () => {

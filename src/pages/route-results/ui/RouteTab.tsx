@@ -1,15 +1,16 @@
-import { type RouteOption, summarizeRoute } from '@arrivolt/core';
+import type { RouteOption } from '@arrivolt/core';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useFormatter } from '@/entities/preferences';
-import { getCompactFractionDigits, STATUS_STYLES } from '@/entities/route';
+import { STATUS_STYLES } from '@/entities/route';
 import { selectRoute } from '@/entities/trip';
 import { Icon, Text } from '@/shared/ui';
 
 import { getDisplayedArrivalPct } from '../model/displayedArrival';
+import { formatRouteTotals } from '../model/routeTotals';
 
 interface RouteTabProps {
   route: RouteOption;
@@ -19,12 +20,11 @@ interface RouteTabProps {
 
 export function RouteTab({ route, isSelected, isNarrow }: RouteTabProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance, formatDuration, formatPercent } = useFormatter();
+  const formatter = useFormatter();
   const { tone, icon } = STATUS_STYLES[route.status];
   const number = String(route.index + 1);
-  const duration = formatDuration(summarizeRoute(route).totalDurationS);
-  const distance = formatDistance(route.distanceM, getCompactFractionDigits(route.distanceM)).text;
-  const arrival = formatPercent(getDisplayedArrivalPct(route), 1).text;
+  const { duration, distance } = formatRouteTotals(route, formatter);
+  const arrival = formatter.formatPercent(getDisplayedArrivalPct(route), 1).text;
   const status = t(`route.status.${route.status}`);
   const isReachable = route.status !== 'unreachable';
 

@@ -2,14 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import type { TripResults } from '@/entities/trip';
+import { getSelectedRoute, type TripResults } from '@/entities/trip';
 
 import { RouteTab } from './RouteTab';
+import { SingleRouteHeader } from './SingleRouteHeader';
 
 /** Tabs that overflow the screen switch to their narrow layout, and scroll if that overflows too. */
 export function RouteTabs({ results }: { results: TripResults }): ReactElement {
   const { width: screenWidth } = useSafeAreaFrame();
   const [isNarrow, setIsNarrow] = useState(false);
+  if (results.routes.length === 1) return <SingleRouteHeader route={getSelectedRoute(results)} />;
   return (
     <ScrollView
       horizontal

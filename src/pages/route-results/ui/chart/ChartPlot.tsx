@@ -1,4 +1,4 @@
-import { type CurvePoint, interpolateCurve, type RouteOption } from '@arrivolt/core';
+import type { CurvePoint, RouteOption } from '@arrivolt/core';
 import { type ReactElement, useMemo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
@@ -9,7 +9,7 @@ import { useColors } from '@/shared/theme';
 import { getBatteryLines, getStopMarkers, projectCurve } from '../../model/batteryGeometry';
 import { CHART_HEIGHT, type ChartScale } from '../../model/chartScale';
 import { getElevationArea } from '../../model/elevationGeometry';
-import { getPeakLabelPosition, isLabelCrossed } from '../../model/peakLabel';
+import { findPeakLabelPosition } from '../../model/peakLabel';
 import { ChartAxes } from './ChartAxes';
 import { ChartLabel } from './ChartLabel';
 import { ChartStop } from './ChartStop';
@@ -30,14 +30,14 @@ export function ChartPlot({ route, curve, reservePct, scale }: ChartPlotProps): 
     () => getElevationArea(route.batteryProfile, scale),
     [route.batteryProfile, scale]
   );
-  const peakBatteryPct = interpolateCurve(curve, peak.distanceM).batteryPct;
-  const peakLabel = getPeakLabelPosition(peak, [reservePct, peakBatteryPct].map(scale.getY), scale);
+  const reserveLine = [0, scale.plotWidth].map((x) => ({ x, y: scale.getY(reservePct) }));
+  const peakLabel = findPeakLabelPosition(peak, [reserveLine, projectCurve(curve, scale)], scale);
 
   return (
     <Svg aria-hidden width={scale.width} height={CHART_HEIGHT}>
       <Path d={elevationPathData} fill={colors.textDisabled} fillOpacity={0.26} />
       <ChartAxes scale={scale} distanceM={route.distanceM} reservePct={reservePct} />
-      {!isLabelCrossed(peakLabel, projectCurve(curve, scale)) && (
+      {peakLabel && (
         <ChartLabel {...peakLabel} anchor="middle" text={formatElevation(peak.elevationM).text} />
       )}
       {getBatteryLines(curve, reservePct, scale).map(({ status, pathData }, lineIndex) => (

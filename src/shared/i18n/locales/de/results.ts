@@ -9,6 +9,7 @@ export const results: Translation<typeof source> = {
     progress: '{{step}} von {{total}}',
   },
   tabLabel: 'Route {{number}}: {{duration}}, {{distance}}, {{arrival}} bei Ankunft, {{status}}',
+  noAlternative: 'Keine Alternative',
   gaugeLabel: 'Akku bei Ankunft {{arrival}}, Reserve {{reserve}}',
   arriveIn: 'Ankunft in {{destination}}',
   runsOut: {

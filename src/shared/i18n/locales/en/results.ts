@@ -6,6 +6,7 @@ export const results = {
     progress: '{{step}} of {{total}}',
   },
   tabLabel: 'Route {{number}}: {{duration}}, {{distance}}, {{arrival}} on arrival, {{status}}',
+  noAlternative: 'No alternative route',
   gaugeLabel: 'Battery on arrival {{arrival}}, reserve {{reserve}}',
   arriveIn: 'Arrive in {{destination}}',
   runsOut: {

@@ -4,11 +4,12 @@ import type { results as source } from '../en/results';
 export const results: Translation<typeof source> = {
   loading: {
     routing: 'Buscando rutas…',
-    conditions: 'Revisando desnivel y tiempo…',
+    conditions: 'Revisando desnivel y clima…',
     charging: 'Eligiendo paradas de carga…',
     progress: '{{step}} de {{total}}',
   },
   tabLabel: 'Ruta {{number}}: {{duration}}, {{distance}}, {{arrival}} al llegar, {{status}}',
+  noAlternative: 'Sin alternativas',
   gaugeLabel: 'Batería al llegar {{arrival}}, reserva {{reserve}}',
   arriveIn: 'Llegada a {{destination}}',
   runsOut: {

@@ -8,7 +8,7 @@ export const route: Translation<typeof source> = {
     unreachable: 'Inalcanzable',
   },
   unnamedCharger: 'Cargador',
-  weatherUnavailable: 'Tiempo no disponible',
+  weatherUnavailable: 'Sin datos meteorológicos',
   wind: {
     calm: 'Sin viento',
     headwind: 'Viento en contra {{speed}}',
@@ -17,5 +17,5 @@ export const route: Translation<typeof source> = {
   },
   plannedAt: 'Planificado: {{day}}, {{time}}',
   attribution:
-    'Carreteras y cargadores © colaboradores de OpenStreetMap. Tiempo de Open-Meteo.com.',
+    'Carreteras y cargadores © colaboradores de OpenStreetMap. Meteorología de Open-Meteo.com.',
 };

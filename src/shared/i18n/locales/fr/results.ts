@@ -10,6 +10,7 @@ export const results: Translation<typeof source> = {
   },
   tabLabel:
     'Itinéraire {{number}} : {{duration}}, {{distance}}, {{arrival}} à l’arrivée, {{status}}',
+  noAlternative: 'Aucune alternative',
   gaugeLabel: 'Batterie à l’arrivée {{arrival}}, réserve {{reserve}}',
   arriveIn: 'Arrivée à {{destination}}',
   runsOut: {

@@ -10,7 +10,7 @@ export const map: Translation<typeof source> = {
     label: 'In riserva dopo {{distance}}',
   },
   empty: {
-    caption: 'Scarica',
+    caption: 'Batteria scarica',
     label: 'Batteria scarica dopo {{distance}}',
   },
   cursor: 'Posizione dopo {{distance}}',

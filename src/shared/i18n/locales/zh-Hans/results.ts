@@ -5,10 +5,11 @@ export const results: Translation<typeof source> = {
   loading: {
     routing: '正在查找路线…',
     conditions: '正在查询坡度和天气…',
-    charging: '正在选择充电站…',
+    charging: '正在选择充电停靠点…',
     progress: '{{step}} / {{total}}',
   },
   tabLabel: '路线 {{number}}：{{duration}}，{{distance}}，到达时电量 {{arrival}}，{{status}}',
+  noAlternative: '暂无备选路线',
   gaugeLabel: '到达时电量 {{arrival}}，预留电量 {{reserve}}',
   arriveIn: '到达 {{destination}}',
   runsOut: {
