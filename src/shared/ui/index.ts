@@ -35,4 +35,4 @@ export { SwitchRow } from './rows/SwitchRow';
 export { IconLabel } from './content/IconLabel';
 export { DiscardChangesGuard } from './overlays/DiscardChangesGuard';
 export { useConfirmedWrite } from './feedback/useConfirmedWrite';
-export { WriteFailureBanner } from './feedback/WriteFailureBanner';
+export { WriteDialog } from './overlays/WriteDialog';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useFormatter } from '@/entities/preferences';
 import { saveVehicle } from '@/entities/vehicle';
-import { Dialog, useConfirmedWrite, WriteFailureBanner } from '@/shared/ui';
+import { useConfirmedWrite, WriteDialog } from '@/shared/ui';
 
 import type { Calibration } from '../model/rideOutcome';
 import { FigureChange } from './FigureChange';
@@ -34,13 +34,13 @@ export function CalibrationDialog({
   });
 
   return (
-    <Dialog
+    <WriteDialog
       title={t('logRide.proposal.title', { vehicle: vehicle.name })}
       message={t('logRide.proposal.message', {
         measured: formatConsumption(calibration.measuredConsumptionWhKm, 1).text,
       })}
       confirmLabel={t('logRide.proposal.confirm')}
-      isLoading={write.isPending}
+      write={write}
       onConfirm={() => write.startWrite(proposedVehicle)}
       onCancel={onClose}
     >
@@ -67,7 +67,6 @@ export function CalibrationDialog({
             />
           )}
       </View>
-      {write.hasFailed && <WriteFailureBanner />}
-    </Dialog>
+    </WriteDialog>
   );
 }

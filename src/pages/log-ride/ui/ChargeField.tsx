@@ -8,8 +8,13 @@ import { CHARGE_RANGE_PCT, type RideInput } from '../model/rideSchema';
 
 type ChargeFieldName = 'startChargePct' | 'actualArrivalPct';
 
+interface ChargeFieldProps {
+  name: ChargeFieldName;
+  className?: string;
+}
+
 /** Edits `name` in the surrounding `FormProvider`. */
-export function ChargeField({ name }: { name: ChargeFieldName }): ReactElement {
+export function ChargeField({ name, className }: ChargeFieldProps): ReactElement {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange },
@@ -27,11 +32,13 @@ export function ChargeField({ name }: { name: ChargeFieldName }): ReactElement {
       label={t(`logRide.fields.${name}`)}
       unit="%"
       inputMode="decimal"
+      enterKeyHint="done"
+      inputAccessoryViewButtonLabel={t('common.done')}
       selectTextOnFocus
       value={value}
       error={error && errorMessage}
       onChangeText={onChange}
-      className="flex-1"
+      className={className}
     />
   );
 }

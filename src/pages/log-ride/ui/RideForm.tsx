@@ -1,4 +1,5 @@
 import type { Vehicle } from '@arrivolt/core';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 
 import { getSelectedRoute, type TripResults } from '@/entities/trip';
 import { VehicleIcon } from '@/entities/vehicle';
+import { useHasLargeText } from '@/shared/lib';
 import {
   ActionBar,
   Button,
@@ -30,6 +32,8 @@ interface RideFormProps {
 
 export function RideForm({ vehicle, results }: RideFormProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const fieldClassName = hasLargeText ? undefined : 'flex-1';
   const { form, state, hasUnsavedInput, submitRide, resumeEditing, markSaved } = useRideForm(
     vehicle,
     results
@@ -54,9 +58,9 @@ export function RideForm({ vehicle, results }: RideFormProps): ReactElement {
           </Card>
           <StopPicker route={getSelectedRoute(results)} />
           <SectionTitle>{t('logRide.chargeTitle')}</SectionTitle>
-          <Card className="flex-row gap-3 p-4">
-            <ChargeField name="startChargePct" />
-            <ChargeField name="actualArrivalPct" />
+          <Card className={clsx('gap-3 p-4', !hasLargeText && 'flex-row')}>
+            <ChargeField name="startChargePct" className={fieldClassName} />
+            <ChargeField name="actualArrivalPct" className={fieldClassName} />
           </Card>
         </View>
       </FormLayout>

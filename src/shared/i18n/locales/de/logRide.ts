@@ -15,7 +15,7 @@ export const logRide: Translation<typeof source> = {
     actualArrivalPct: 'Bei der Ankunft',
   },
   errors: {
-    range: 'Gib eine Zahl von {{min}} bis {{max}} ein',
+    range: 'Gib {{min}} bis {{max}} ein',
     aboveStart: 'Darf nicht über der Startladung liegen',
   },
   compare: 'Mit Schätzung vergleichen',
@@ -40,7 +40,7 @@ export const logRide: Translation<typeof source> = {
   proposal: {
     title: '{{vehicle}} anpassen?',
     message:
-      'Ohne Steigung und Wetter ergibt diese Fahrt {{measured}}. Eine Fahrt kann täuschen, daher ändern sich die Werte nur zur Hälfte.',
+      'Ohne Steigung und Wetter ergibt diese Fahrt {{measured}}. Eine Fahrt kann täuschen, daher zählt sie nur zur Hälfte.',
     consumption: 'Verbrauch',
     highwayConsumption: 'Auf Schnellstraßen',
     change: '{{label}}: von {{current}} auf {{proposed}}',

@@ -37,7 +37,7 @@ export const logRide = {
   proposal: {
     title: 'Update {{vehicle}}?',
     message:
-      'This ride works out at {{measured}}, after hills and weather. One ride can mislead, so the figures move halfway there.',
+      'Allowing for hills and weather, this ride works out at {{measured}}. One ride can mislead, so the figures move halfway there.',
     consumption: 'Consumption',
     highwayConsumption: 'On fast roads',
     change: '{{label}}: from {{current}} to {{proposed}}',

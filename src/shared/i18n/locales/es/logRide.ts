@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type { logRide as source } from '../en/logRide';
 
 export const logRide: Translation<typeof source> = {
-  title: 'Anotar salida',
+  title: 'Anotar trayecto',
   heading: '¿Cómo fue en realidad?',
   intro:
     'Anota lo que marcaba el cuadro y las estimaciones de {{vehicle}} se ajustarán a tu forma de conducir.',
@@ -23,9 +23,9 @@ export const logRide: Translation<typeof source> = {
   unchanged: 'No se ha cambiado nada',
   declined: {
     usageTooLow: {
-      title: 'Esta salida es demasiado corta',
+      title: 'Este trayecto es demasiado corto',
       message:
-        'Gastó menos del {{minUsage}} de la batería y el redondeo del cuadro falsearía el resultado. Anota una salida más larga.',
+        'Gastó menos del {{minUsage}} de la batería y el redondeo del cuadro falsearía el resultado. Anota un trayecto más largo.',
     },
     outOfRange: {
       title: 'Estos valores no cuadran',
@@ -33,13 +33,13 @@ export const logRide: Translation<typeof source> = {
     },
     alreadyAccurate: {
       title: 'La estimación era exacta',
-      message: 'Los datos del vehículo ya coinciden con esta salida: no hay nada que cambiar.',
+      message: 'Los datos del vehículo ya coinciden con este trayecto: no hay nada que cambiar.',
     },
   },
   proposal: {
     title: '¿Actualizar {{vehicle}}?',
     message:
-      'Descontando desnivel y tiempo, esta salida da {{measured}}. Una sola salida puede engañar, así que los datos se ajustan a medio camino.',
+      'Descontando desnivel y clima, este trayecto da {{measured}}. Un solo trayecto puede engañar, así que los datos se ajustan a medio camino.',
     consumption: 'Consumo',
     highwayConsumption: 'En vías rápidas',
     change: '{{label}}: de {{current}} a {{proposed}}',
@@ -49,6 +49,6 @@ export const logRide: Translation<typeof source> = {
   noVehicle: {
     action: 'Abrir Ruta',
     title: 'Se eliminó el vehículo de este viaje',
-    message: 'Planifica el viaje con un vehículo de tu garaje y después anota la salida.',
+    message: 'Planifica el viaje con un vehículo de tu garaje y después anota el trayecto.',
   },
 };

@@ -5,7 +5,7 @@ export const logRide: Translation<typeof source> = {
   title: '记录骑行',
   heading: '实际骑行情况如何？',
   intro: '输入仪表盘显示的电量，让 {{vehicle}} 的估算更贴近你的骑行习惯。',
-  stopTitle: '你从{{origin}}骑到',
+  stopTitle: '你从 {{origin}} 骑到',
   stopEstimate: '{{distance}} · 预计 {{arrival}}',
   laterStops: '无法记录充电之后的途经点。',
   chargeTitle: '仪表盘电量',
