@@ -1,5 +1,5 @@
+export { createUnnamedPlace, fetchPlaceAt } from './placeLookup';
 export { useBottomInset } from './useBottomInset';
+export { useHasLargeText } from './useHasLargeText';
 export { useLayoutHeight } from './useLayoutHeight';
 export { useLayoutSize } from './useLayoutSize';
-export { createUnnamedPlace, fetchPlaceAt } from './placeLookup';
-export { useHasLargeText } from './useHasLargeText';

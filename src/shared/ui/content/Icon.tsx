@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type ColorName, useColors } from '../../theme';
 
@@ -12,7 +12,11 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessibility label. */
-export function Icon({ name, size = 22, color = 'textSecondary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'textSecondary',
+}: IconProps): ReactElement {
   const colors = useColors();
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

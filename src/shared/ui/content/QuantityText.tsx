@@ -19,7 +19,7 @@ export function QuantityText({
   return (
     <Text variant={variant} color={color} style={{ fontVariant: ['tabular-nums'] }}>
       {quantity.value}
-      <Text variant="footnoteStrong" color="textSecondary">{`\u202F${quantity.unit}`}</Text>
+      <Text variant="footnoteStrong" color="textSecondary">{`\u00A0${quantity.unit}`}</Text>
     </Text>
   );
 }

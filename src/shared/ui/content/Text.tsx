@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, useColors } from '../../theme';
@@ -24,20 +24,22 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'bodyRegular',
   color = 'text',
   className,
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const colors = useColors();
+  const colorValue = useColors()[color];
+  // NativeWind resolves the classes again, in a second render, when the identity of `style` changes.
+  const textStyle = useMemo(() => [{ color: colorValue }, style], [colorValue, style]);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={clsx('font-sans', VARIANT_CLASSES[variant], className)}
-      style={[{ color: colors[color] }, style]}
+      style={textStyle}
       {...textProps}
     />
   );
-}
+});

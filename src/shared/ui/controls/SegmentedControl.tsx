@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useHasLargeText } from '../../lib';
 import { shadows } from '../../theme';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -19,11 +20,12 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isStacked = useHasLargeText();
   return (
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      className="flex-row rounded-control bg-border"
+      className={clsx('rounded-control bg-border', !isStacked && 'flex-row')}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -35,12 +37,12 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="shrink grow p-[3px] active:opacity-70"
+            className={clsx('p-[3px] active:opacity-70', !isStacked && 'w-24 grow')}
           >
             <View
               className={clsx(
-                'min-h-[38px] grow flex-row items-center justify-center gap-1.5 rounded-[9px] px-3',
-                isSelected && 'bg-surface'
+                'min-h-[38px] grow flex-row items-center justify-center gap-1.5 rounded-[9px] px-0.5',
+                isSelected && 'bg-surface-raised'
               )}
               style={isSelected ? shadows.control : undefined}
             >

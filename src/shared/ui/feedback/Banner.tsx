@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import { Children, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Children, type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -31,6 +31,13 @@ export function Banner({
   children,
 }: BannerProps): ReactElement {
   const { containerClass, color } = TONES[tone];
+
+  // iOS ignores `aria-live`.
+  useEffect(() => {
+    if (Platform.OS === 'ios' && tone === 'danger')
+      AccessibilityInfo.announceForAccessibility(title);
+  }, [tone, title]);
+
   return (
     <View className={clsx('flex-row gap-2 rounded-control p-3', containerClass)}>
       <Icon name={icon} size={20} color={color} />

@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 
+import { useTabBarInset } from '../../navigation';
 import { shadows } from '../../theme';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -10,10 +11,10 @@ import { hideToast, useToastStore } from './toastStore';
 
 const DURATIONS_MS = { success: 3000, error: 6000 };
 
-/** Shows the toast at the top of the screen, where no keyboard covers it. */
+/** Shows the toast above the screen's primary action, and above an open keyboard. */
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
-  const insets = useSafeAreaInsets();
+  const tabBarInset = useTabBarInset();
 
   useEffect(() => {
     if (!toast) return;
@@ -23,22 +24,24 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <View className="pointer-events-none absolute inset-x-4" style={{ top: insets.top + 8 }}>
-      <Animated.View entering={FadeInUp.duration(200)}>
-        <View
-          className="min-h-12 flex-row items-center gap-2 rounded-card bg-text px-4 py-3"
-          style={shadows.floating}
-        >
-          <Icon
-            name={toast.kind === 'success' ? 'check-circle' : 'alert-circle'}
-            size={20}
-            color="surface"
-          />
-          <Text variant="bodyStrong" color="surface" className="flex-1">
-            {toast.message}
-          </Text>
-        </View>
-      </Animated.View>
+    <View className="pointer-events-none absolute inset-x-4 pb-20" style={{ bottom: tabBarInset }}>
+      <KeyboardStickyView offset={{ opened: tabBarInset }}>
+        <Animated.View entering={FadeInDown.duration(200)}>
+          <View
+            className="max-w-full flex-row items-center gap-2 self-center rounded-sheet bg-text px-4 py-3"
+            style={shadows.floating}
+          >
+            <Icon
+              name={toast.kind === 'success' ? 'check-circle' : 'alert-circle'}
+              size={20}
+              color="surface"
+            />
+            <Text variant="bodyStrong" color="surface" className="shrink">
+              {toast.message}
+            </Text>
+          </View>
+        </Animated.View>
+      </KeyboardStickyView>
     </View>
   );
 }
