@@ -41,7 +41,7 @@ defineScenario('first vehicle', async ({ page, t, launchApp, captureScreen }) =>
   await captureScreen('vehicle-editor-errors');
   await tapButton(page, t('common.close'));
   await captureScreen('vehicle-editor-discard');
-  await tapButton(page, t('vehicleEditor.discard.cancel'));
+  await tapButton(page, t('common.discard.cancel'));
 
   await page.getByText(t('vehicleEditor.model.customHint')).tap();
   await captureScreen('catalog-all');

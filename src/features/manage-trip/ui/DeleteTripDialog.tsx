@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteTrip } from '@/entities/trip';
-import { Dialog, useConfirmedWrite, WriteFailureBanner } from '@/shared/ui';
+import { useConfirmedWrite, WriteDialog } from '@/shared/ui';
 
 interface DeleteTripDialogProps {
   /** A snapshot: the trip leaves the store before the deletion is persisted. */
@@ -25,16 +25,14 @@ export function DeleteTripDialog({
     onSuccess: onDeleted,
   });
   return (
-    <Dialog
+    <WriteDialog
       title={t('tripActions.delete.title', { name: trip.name })}
       message={t('tripActions.delete.message')}
       confirmLabel={t('common.delete')}
       isDestructive
-      isLoading={write.isPending}
+      write={write}
       onConfirm={() => write.startWrite(trip.id)}
       onCancel={onClose}
-    >
-      {write.hasFailed && <WriteFailureBanner />}
-    </Dialog>
+    />
   );
 }

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type FieldError, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog, TextField, useConfirmedWrite, WriteFailureBanner } from '@/shared/ui';
+import { TextField, useConfirmedWrite, WriteDialog } from '@/shared/ui';
 
 const resolver = zodResolver(tripPlanSchema.pick({ name: true }));
 
@@ -50,11 +50,11 @@ export function TripNameDialog({
   const submitName = handleSubmit(({ name }) => write.startWrite(name));
 
   return (
-    <Dialog
+    <WriteDialog
       title={title}
       message={message}
       confirmLabel={t('common.save')}
-      isLoading={write.isPending}
+      write={write}
       onConfirm={submitName}
       onCancel={onClose}
     >
@@ -71,7 +71,6 @@ export function TripNameDialog({
         onSubmitEditing={() => submitName()}
       />
       {children}
-      {write.hasFailed && <WriteFailureBanner />}
-    </Dialog>
+    </WriteDialog>
   );
 }

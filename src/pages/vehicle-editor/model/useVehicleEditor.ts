@@ -32,7 +32,7 @@ export function useVehicleEditor({ navigation, route }: PageProps<'VehicleEditor
   const pickedModel = findCatalogModel(route.params?.catalogModelId);
   // One id for the life of the screen: a double tap or a retry must not add a second vehicle.
   const [id] = useState(() => vehicle?.id ?? createVehicleId());
-  const [isSaved, setIsSaved] = useState(false);
+  const [saveStatus, setSaveStatus] = useState<'idle' | 'failed' | 'saved'>('idle');
   const [isChargingExpanded, setIsChargingExpanded] = useState(false);
 
   const form = useForm({
@@ -41,7 +41,7 @@ export function useVehicleEditor({ navigation, route }: PageProps<'VehicleEditor
     shouldFocusError: false,
   });
   const { getValues, reset, setFocus } = form;
-  const { isDirty, isSubmitted } = form.formState;
+  const { isDirty } = form.formState;
   const focusFirstError = useErrorFocus(setFocus);
 
   useEffect(() => {
@@ -53,16 +53,17 @@ export function useVehicleEditor({ navigation, route }: PageProps<'VehicleEditor
 
   // Runs after the render that clears hasUnsavedChanges, which would block the navigation.
   useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (saveStatus === 'saved') navigation.goBack();
+  }, [saveStatus, navigation]);
 
   async function saveFields(fields: VehicleFields): Promise<void> {
     // Writing an unedited form would overwrite a newer edit from another device.
-    const isUnedited = !isDirty && !isSubmitted;
+    const isUnedited = !isDirty && saveStatus === 'idle';
     const isPersisted = isUnedited || (await saveVehicle({ ...fields, id }));
-    if (!isPersisted) return;
-    showToast(t('vehicleEditor.saved'));
-    setIsSaved(true);
+    // The edits are in memory even after a failed write, so nothing is left to discard.
+    reset(getValues());
+    setSaveStatus(isPersisted ? 'saved' : 'failed');
+    if (isPersisted) showToast(t('vehicleEditor.saved'));
   }
 
   function showErrors(errors: FieldErrors<VehicleFormValues>): void {
@@ -75,6 +76,6 @@ export function useVehicleEditor({ navigation, route }: PageProps<'VehicleEditor
     submitForm: form.handleSubmit(saveFields, showErrors),
     isChargingExpanded,
     toggleCharging: () => setIsChargingExpanded(!isChargingExpanded),
-    hasUnsavedChanges: isDirty && !isSaved,
+    hasUnsavedChanges: isDirty,
   };
 }

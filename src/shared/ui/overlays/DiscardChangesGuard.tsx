@@ -26,10 +26,10 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
   return (
     <Overlay onClose={closeDialog}>
       <Dialog
-        title={t('vehicleEditor.discard.title')}
-        message={t('vehicleEditor.discard.message')}
-        confirmLabel={t('vehicleEditor.discard.confirm')}
-        cancelLabel={t('vehicleEditor.discard.cancel')}
+        title={t('common.discard.title')}
+        message={t('common.discard.message')}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.cancel')}
         isDestructive
         onConfirm={() => {
           closeDialog();

@@ -8,9 +8,10 @@ export const common: Translation<typeof source> = {
   close: 'Cerrar',
   delete: 'Eliminar',
   done: 'Listo',
+  next: 'Siguiente',
   retry: 'Reintentar',
   save: 'Guardar',
-  offline: 'Sin conexión — necesitas conexión para planificar',
+  offline: 'Sin conexión — conéctate para planificar',
   tabs: {
     Planner: 'Ruta',
     Trips: 'Viajes',
@@ -18,16 +19,27 @@ export const common: Translation<typeof source> = {
     Settings: 'Ajustes',
   },
   duration: {
-    minutes: '{{minutes}} min',
-    hoursAndMinutes: '{{hours}} h {{minutes}}',
+    minutes: '{{minutes}}\u00A0min',
+    hoursAndMinutes: '{{hours}}\u00A0h\u00A0{{minutes}}',
   },
   day: {
     yesterday: 'ayer',
     today: 'hoy',
     tomorrow: 'mañana',
   },
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que has escrito no se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
   storage: {
-    writeFailed: 'No se pudo guardar en este teléfono. Libera espacio e inténtalo de nuevo.',
+    notPersisted: {
+      title: 'No se pudo guardar en este teléfono',
+      message: 'El cambio puede perderse al cerrar la app. Libera espacio e inténtalo de nuevo.',
+    },
+    writeFailed:
+      'No se pudo guardar. Libera espacio e inténtalo de nuevo para no perder el cambio.',
     readFailed: 'No se pudo leer un elemento guardado. Todo lo demás está a salvo.',
   },
   crash: {

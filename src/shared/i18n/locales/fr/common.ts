@@ -8,6 +8,7 @@ export const common: Translation<typeof source> = {
   close: 'Fermer',
   delete: 'Supprimer',
   done: 'Terminé',
+  next: 'Suivant',
   retry: 'Réessayer',
   save: 'Enregistrer',
   offline: 'Hors ligne — planifier nécessite une connexion',
@@ -18,16 +19,28 @@ export const common: Translation<typeof source> = {
     Settings: 'Réglages',
   },
   duration: {
-    minutes: '{{minutes}} min',
-    hoursAndMinutes: '{{hours}} h {{minutes}}',
+    minutes: '{{minutes}}\u00A0min',
+    hoursAndMinutes: '{{hours}}\u00A0h\u00A0{{minutes}}',
   },
   day: {
     yesterday: 'hier',
     today: 'aujourd’hui',
     tomorrow: 'demain',
   },
+  discard: {
+    title: 'Abandonner les modifications ?',
+    message: 'Votre saisie n’a pas été enregistrée.',
+    confirm: 'Abandonner',
+    cancel: 'Reprendre la saisie',
+  },
   storage: {
-    writeFailed: 'Enregistrement impossible sur ce téléphone. Libérez de l’espace et réessayez.',
+    notPersisted: {
+      title: 'Enregistrement impossible',
+      message:
+        'La modification risque d’être perdue à la fermeture de l’app. Libérez de l’espace et réessayez.',
+    },
+    writeFailed:
+      'Enregistrement impossible. Libérez de l’espace et réessayez pour ne pas perdre la modification.',
     readFailed: 'Un élément enregistré est illisible. Tout le reste est intact.',
   },
   crash: {

@@ -8,6 +8,7 @@ export const common: Translation<typeof source> = {
   close: 'Chiudi',
   delete: 'Elimina',
   done: 'Fatto',
+  next: 'Avanti',
   retry: 'Riprova',
   save: 'Salva',
   offline: 'Offline — per pianificare serve una connessione',
@@ -18,16 +19,26 @@ export const common: Translation<typeof source> = {
     Settings: 'Opzioni',
   },
   duration: {
-    minutes: '{{minutes}} min',
-    hoursAndMinutes: '{{hours}} h {{minutes}}',
+    minutes: '{{minutes}}\u00A0min',
+    hoursAndMinutes: '{{hours}}\u00A0h\u00A0{{minutes}}',
   },
   day: {
     yesterday: 'ieri',
     today: 'oggi',
     tomorrow: 'domani',
   },
+  discard: {
+    title: 'Scartare le modifiche?',
+    message: 'I dati inseriti non sono stati salvati.',
+    confirm: 'Scarta',
+    cancel: 'Continua a modificare',
+  },
   storage: {
-    writeFailed: 'Impossibile salvare sul telefono. Libera spazio e riprova.',
+    notPersisted: {
+      title: 'Impossibile salvare sul telefono',
+      message: 'Chiudendo l’app potresti perdere la modifica. Libera spazio e riprova.',
+    },
+    writeFailed: 'Impossibile salvare. Libera spazio e riprova, o potresti perdere la modifica.',
     readFailed: 'Impossibile leggere un elemento salvato. Tutto il resto è al sicuro.',
   },
   crash: {

@@ -8,9 +8,10 @@ export const common: Translation<typeof source> = {
   close: '关闭',
   delete: '删除',
   done: '完成',
+  next: '下一项',
   retry: '重试',
   save: '保存',
-  offline: '已离线 — 规划路线需要网络连接',
+  offline: '当前离线，规划路线需要联网',
   tabs: {
     Planner: '规划',
     Trips: '行程',
@@ -26,8 +27,18 @@ export const common: Translation<typeof source> = {
     today: '今天',
     tomorrow: '明天',
   },
+  discard: {
+    title: '放弃更改？',
+    message: '你输入的内容尚未保存。',
+    confirm: '放弃',
+    cancel: '继续编辑',
+  },
   storage: {
-    writeFailed: '无法保存到本机。请释放存储空间后重试。',
+    notPersisted: {
+      title: '无法保存到本机',
+      message: '关闭应用后此更改可能丢失。请释放存储空间后重试。',
+    },
+    writeFailed: '无法保存到本机。请释放空间后重试，否则更改可能丢失。',
     readFailed: '有一项已保存的内容无法读取，其余数据不受影响。',
   },
   crash: {
