@@ -1,4 +1,5 @@
 import { VEHICLE_TYPES } from '@arrivolt/core';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { CATALOG_MODELS, type CatalogModel, getCatalogModelName } from '@/entities/vehicle';
 
@@ -27,9 +28,6 @@ export function searchCatalog(query: string, typeFilter: TypeFilter): MakerGroup
     const hasType = typeFilter === 'all' || model.type === typeFilter;
     return hasType && terms.every((term) => name.includes(term));
   });
-  const makers = [...new Set(matches.map((model) => model.maker))];
-  return makers.map((maker) => ({
-    maker,
-    models: matches.filter((model) => model.maker === maker),
-  }));
+  const modelsByMaker = groupBy(matches, (model) => model.maker);
+  return Object.entries(modelsByMaker).map(([maker, models]) => ({ maker, models }));
 }

@@ -1,6 +1,26 @@
-import { VEHICLE_RANGES } from '@arrivolt/core';
+import { getDisplayRange, getDisplayValue, parseNumberInput } from './numberInput';
 
-import { getDisplayRange, getDisplayValue, getFigureUnit } from './numberInput';
+it.each(['1,74 kWh', '1.74kwh ', '１．７４ｋＷｈ'])(
+  'ignores the unit in the capacity "%s"',
+  (text) => {
+    expect(parseNumberInput('capacityKwh', text, 'metric')).toBe(1.74);
+  }
+);
+
+it.each(['1740 Wh', '1.74 kW', 'kWh'])('returns NaN for the capacity "%s"', (text) => {
+  expect(parseNumberInput('capacityKwh', text, 'metric')).toBeNaN();
+});
+
+it.each(['1.200', '1,200', '1 200', '1’200', '1.200,0', '1,200.0 lbs'])(
+  'reads the mass "%s" as 1200 lb',
+  (text) => {
+    expect(parseNumberInput('massKg', text, 'imperial')).toBeCloseTo(544.31);
+  }
+);
+
+it('reads the capacity "1.200" as 1.2 kWh', () => {
+  expect(parseNumberInput('capacityKwh', '1.200', 'imperial')).toBe(1.2);
+});
 
 it.each([
   ['topSpeedKmh', 45, 'imperial', 28],
@@ -20,7 +40,5 @@ it.each([
   ['topSpeedKmh', 13, 155],
   ['massKg', 111, 1322],
 ])('displays the imperial range of %s as %d to %d', (name, min, max) => {
-  const unit = getFigureUnit(name, 'imperial');
-
-  expect(getDisplayRange(VEHICLE_RANGES[name], unit)).toEqual({ min, max });
+  expect(getDisplayRange(name, 'imperial')).toEqual({ min, max });
 });

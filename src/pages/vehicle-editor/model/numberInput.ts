@@ -1,5 +1,5 @@
-import type { NumberRange, UnitSystem, VEHICLE_RANGES } from '@arrivolt/core';
-import { round } from 'es-toolkit/math';
+import { type NumberRange, type UnitSystem, VEHICLE_RANGES } from '@arrivolt/core';
+import { round } from 'es-toolkit/math/round';
 
 import { DISPLAY_UNITS, type DisplayUnit, parseDecimal } from '@/shared/format';
 
@@ -10,6 +10,8 @@ export type FigureName = keyof typeof VEHICLE_RANGES;
  * has not edited, so it is saved without the rounding of a unit conversion.
  */
 export type NumberInput = string | number;
+
+const GROUP_SEPARATOR_PATTERN = /^(\d)[.,'’](?=\d{3})/;
 
 export function getFigureUnit(name: FigureName, units: UnitSystem): DisplayUnit {
   const { consumption, speed, mass } = DISPLAY_UNITS[units];
@@ -24,11 +26,28 @@ export function getFigureUnit(name: FigureName, units: UnitSystem): DisplayUnit 
   return figureUnits[name];
 }
 
+/** Also removes a plural such as "lbs". */
+function removeUnitSymbol(text: string, symbol: string): string {
+  return text
+    .normalize('NFKC')
+    .trim()
+    .replace(new RegExp(`${symbol}s?$`, 'i'), '');
+}
+
 /** Returns the metric value, null for blank text, and NaN for text that is not a number. */
-export function parseNumberInput(input: NumberInput, unit: DisplayUnit): number | null {
+export function parseNumberInput(
+  name: FigureName,
+  input: NumberInput,
+  units: UnitSystem
+): number | null {
   if (typeof input === 'number') return input;
   if (input.trim() === '') return null;
-  return (parseDecimal(input) ?? NaN) / unit.factor;
+  const { symbol, factor } = getFigureUnit(name, units);
+  const text = removeUnitSymbol(input, symbol);
+  // "1.200" is 1.2 kWh but 1200 lb. No range contains both readings.
+  const hasThousands = getDisplayRange(name, units).max >= 1000;
+  const value = parseDecimal(hasThousands ? text.replace(GROUP_SEPARATOR_PATTERN, '$1') : text);
+  return (value ?? NaN) / factor;
 }
 
 /** Keeps the decimals that the rider typed, and drops those that a unit conversion adds. */
@@ -39,7 +58,9 @@ export function getDisplayValue(name: FigureName, metricValue: number, units: Un
 }
 
 /** Rounds converted bounds inwards, so that each displayed bound is a valid input. */
-export function getDisplayRange({ min, max }: NumberRange, { factor }: DisplayUnit): NumberRange {
+export function getDisplayRange(name: FigureName, units: UnitSystem): NumberRange {
+  const { min, max } = VEHICLE_RANGES[name];
+  const { factor } = getFigureUnit(name, units);
   if (factor === 1) return { min, max };
   return { min: Math.ceil(min * factor), max: Math.floor(max * factor) };
 }

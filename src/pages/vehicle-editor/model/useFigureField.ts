@@ -1,4 +1,3 @@
-import { VEHICLE_RANGES } from '@arrivolt/core';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -21,22 +20,24 @@ export function useFigureField(name: FigureName): Omit<TextFieldProps, 'label'> 
   const { units } = usePreferences();
   const { field, fieldState } = useController<VehicleFormValues, FigureName>({ name });
   const { ref, value, onChange, onBlur } = field;
-  const unit = getFigureUnit(name, units);
+  const unit = getFigureUnit(name, units).symbol;
 
   function getErrorMessage(): string {
-    if (Number.isNaN(parseNumberInput(value, unit))) return t('vehicleEditor.errors.notNumber');
-    const { min, max } = getDisplayRange(VEHICLE_RANGES[name], unit);
+    if (Number.isNaN(parseNumberInput(name, value, units))) {
+      return t('vehicleEditor.errors.notNumber', { unit });
+    }
+    const { min, max } = getDisplayRange(name, units);
     return t('vehicleEditor.errors.outOfRange', {
       min: formatDecimal(min),
       max: formatDecimal(max),
-      unit: unit.symbol,
+      unit,
     });
   }
 
   return {
     ref,
     value: typeof value === 'string' ? value : formatDecimal(getDisplayValue(name, value, units)),
-    unit: unit.symbol,
+    unit,
     error: fieldState.invalid ? getErrorMessage() : undefined,
     onChangeText: onChange,
     onBlur,

@@ -3,7 +3,7 @@ import { VEHICLE_RANGES } from '@arrivolt/core';
 import { CATALOG_MODELS } from '@/entities/vehicle';
 
 import { createVehicle } from '../../../../test/factories/vehicle';
-import { getDisplayRange, getFigureUnit } from './numberInput';
+import { getDisplayRange } from './numberInput';
 import { createVehicleFormSchema } from './vehicleFormSchema';
 import { applyCatalogModel, createFormValues, NEW_VEHICLE_VALUES } from './vehicleFormValues';
 
@@ -44,7 +44,7 @@ it.each([
 
 describe.each(['metric', 'imperial'])('in %s units', (units) => {
   it.each(Object.keys(VEHICLE_RANGES))('accepts the displayed bounds of %s', (name) => {
-    const { min, max } = getDisplayRange(VEHICLE_RANGES[name], getFigureUnit(name, units));
+    const { min, max } = getDisplayRange(name, units);
 
     expect(listInvalidFields({ [name]: String(min) }, units)).toEqual([]);
     expect(listInvalidFields({ [name]: String(max) }, units)).toEqual([]);

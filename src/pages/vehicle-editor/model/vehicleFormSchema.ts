@@ -1,7 +1,7 @@
 import { type UnitSystem, vehicleSchema } from '@arrivolt/core';
 import { z } from 'zod';
 
-import { type FigureName, getFigureUnit, parseNumberInput } from './numberInput';
+import { type FigureName, parseNumberInput } from './numberInput';
 import { canUseMotorways, hasHighwayConsumption } from './speedRules';
 import type { VehicleFormValues } from './vehicleFormValues';
 
@@ -13,7 +13,7 @@ export type VehicleFields = z.infer<typeof vehicleFieldsSchema>;
 
 function convertToMetric(values: VehicleFormValues, units: UnitSystem): unknown {
   function parseFigure(name: FigureName): number | null {
-    return parseNumberInput(values[name], getFigureUnit(name, units));
+    return parseNumberInput(name, values[name], units);
   }
 
   const topSpeedKmh = parseFigure('topSpeedKmh');

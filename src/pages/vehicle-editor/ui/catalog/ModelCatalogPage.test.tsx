@@ -16,7 +16,7 @@ async function searchCatalog(query) {
 
 async function pickSeatModel() {
   await searchCatalog('seat mo');
-  await pressButton('SEAT MÓ 125, 4.9 kWh · 95 km/h, typical range 117 km');
+  await pressButton('SEAT MÓ 125, 4.93 kWh · 95 km/h, typical range 117 km');
 }
 
 it('says that the prefilled figures are typical', async () => {

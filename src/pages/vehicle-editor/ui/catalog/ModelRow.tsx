@@ -5,6 +5,7 @@ import { Pressable } from 'react-native';
 
 import { useFormatter } from '@/entities/preferences';
 import { type CatalogModel, getCatalogModelName, VehicleIcon } from '@/entities/vehicle';
+import { useHasLargeText } from '@/shared/lib';
 import { QuantityText, RowContent } from '@/shared/ui';
 
 interface ModelRowProps {
@@ -15,6 +16,7 @@ interface ModelRowProps {
 export function ModelRow({ model, onPick }: ModelRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatCapacity, formatDistance, formatSpeed } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const figures = `${formatCapacity(model.capacityKwh).text} · ${formatSpeed(model.topSpeedKmh).text}`;
   const range = formatDistance(getTypicalRangeM(model), 0);
   return (
@@ -29,7 +31,7 @@ export function ModelRow({ model, onPick }: ModelRowProps): ReactElement {
       className="py-1 active:opacity-60"
     >
       <RowContent
-        leading={<VehicleIcon type={model.type} tone="neutral" />}
+        leading={!hasLargeText && <VehicleIcon type={model.type} tone="neutral" />}
         title={model.model}
         subtitle={figures}
       >

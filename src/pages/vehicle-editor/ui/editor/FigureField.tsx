@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/shared/ui';
 
@@ -16,6 +17,7 @@ interface FigureFieldProps {
 }
 
 export function FigureField({ name, nextName, label, hint }: FigureFieldProps): ReactElement {
+  const { t } = useTranslation();
   const { setFocus } = useFormContext<VehicleFormValues>();
   const fieldProps = useFigureField(name);
   return (
@@ -24,6 +26,8 @@ export function FigureField({ name, nextName, label, hint }: FigureFieldProps): 
       hint={hint}
       inputMode="decimal"
       enterKeyHint={nextName ? 'next' : 'done'}
+      // The iOS number pad has no such key, and React Native labels its substitute in English.
+      inputAccessoryViewButtonLabel={t(nextName ? 'common.next' : 'common.done')}
       submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
       onSubmitEditing={nextName && (() => setFocus(nextName))}
       {...fieldProps}

@@ -62,18 +62,6 @@ describe('saving', () => {
     expect(await readStoredVehicles()).toHaveLength(1);
   });
 
-  it('can be repeated after a failed write', async () => {
-    await openNewVehicleEditor();
-    await fillFields(VALID_FIELDS);
-    AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
-    await pressButton('Save');
-    await screen.findByText(/Couldn’t save on this phone/);
-
-    await pressButton('Save');
-
-    expect(await readStoredVehicles()).toHaveLength(1);
-  });
-
   it('focuses the first invalid field', async () => {
     await openNewVehicleEditor();
     await fillFields({ ...VALID_FIELDS, Consumption: '', 'Total mass': '' });
@@ -95,13 +83,35 @@ describe('saving', () => {
     expect(await getFocusedFieldLabel()).toBe('Charger power');
   });
 
-  it('says when a field holds more than a number', async () => {
+  it('names the expected unit when a field holds another', async () => {
     await openVehicleEditor(createVehicle());
     await fillFields({ 'Usable capacity': '26 Ah' });
 
     await pressButton('Save');
 
-    expect(await screen.findByRole('alert')).toHaveTextContent('Enter a number only');
+    expect(await screen.findByRole('alert')).toHaveTextContent('Enter a number in kWh');
+  });
+});
+
+describe('after a failed write', () => {
+  beforeEach(async () => {
+    await openNewVehicleEditor();
+    await fillFields(VALID_FIELDS);
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+    await pressButton('Save');
+    await screen.findByText(/Couldn’t save on this phone/);
+  });
+
+  it('stores the vehicle on the next Save', async () => {
+    await pressButton('Save');
+
+    expect(await readStoredVehicles()).toHaveLength(1);
+  });
+
+  it('closes without an offer to discard the vehicle, which is in memory', async () => {
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'City runabout' })).toBeOnTheScreen();
   });
 });
 

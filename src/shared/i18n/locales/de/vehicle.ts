@@ -8,9 +8,9 @@ export const vehicle: Translation<typeof source> = {
   },
   connectors: {
     household: 'Haushaltsstecker',
-    type1: 'Typ 1',
-    type2: 'Typ 2',
-    type3a: 'Typ 3A',
+    type1: 'Typ\u00A01',
+    type2: 'Typ\u00A02',
+    type3a: 'Typ\u00A03A',
     ccs: 'CCS',
   },
   typicalRange: 'Reichweite',

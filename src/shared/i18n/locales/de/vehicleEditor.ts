@@ -30,19 +30,13 @@ export const vehicleEditor: Translation<typeof source> = {
     plugs: 'Passende Stecker, auch per Adapter',
     lastPlug: 'Behalte mindestens einen Stecker',
     power: 'Ladeleistung',
-    powerHint: 'Bestimmt die Ladedauer. Sie steht auf deinem Ladegerät.',
+    powerHint: 'Bestimmt die Ladedauer. Der Wert steht auf deinem Ladegerät.',
   },
   errors: {
     nameMissing: 'Gib einen Namen ein',
-    nameTooLong: 'Höchstens {{max}} Zeichen',
-    notNumber: 'Gib nur eine Zahl ein',
+    nameTooLong: 'Verwende höchstens {{max}} Zeichen',
+    notNumber: 'Gib eine Zahl in {{unit}} ein',
     outOfRange: 'Gib {{min}}–{{max}} {{unit}} ein',
-  },
-  discard: {
-    title: 'Änderungen verwerfen?',
-    message: 'Deine Eingaben sind noch nicht gespeichert.',
-    confirm: 'Verwerfen',
-    cancel: 'Weiter bearbeiten',
   },
   saved: 'Fahrzeug gespeichert',
 };

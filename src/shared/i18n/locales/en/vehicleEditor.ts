@@ -31,15 +31,9 @@ export const vehicleEditor = {
   },
   errors: {
     nameMissing: 'Enter a name',
-    nameTooLong: 'Use at most {{max}} characters',
-    notNumber: 'Enter a number only',
+    nameTooLong: 'Use {{max}} characters or fewer',
+    notNumber: 'Enter a number in {{unit}}',
     outOfRange: 'Enter {{min}}–{{max}} {{unit}}',
-  },
-  discard: {
-    title: 'Discard changes?',
-    message: 'What you entered hasn’t been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
   },
   saved: 'Vehicle saved',
 } as const;

@@ -8,9 +8,9 @@ export const vehicle: Translation<typeof source> = {
   },
   connectors: {
     household: 'Enchufe doméstico',
-    type1: 'Tipo 1',
-    type2: 'Tipo 2',
-    type3a: 'Tipo 3A',
+    type1: 'Tipo\u00A01',
+    type2: 'Tipo\u00A02',
+    type3a: 'Tipo\u00A03A',
     ccs: 'CCS',
   },
   typicalRange: 'Autonomía',

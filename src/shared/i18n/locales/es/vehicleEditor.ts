@@ -35,14 +35,8 @@ export const vehicleEditor: Translation<typeof source> = {
   errors: {
     nameMissing: 'Escribe un nombre',
     nameTooLong: 'Usa {{max}} caracteres como máximo',
-    notNumber: 'Escribe solo un número',
+    notNumber: 'Escribe un número en {{unit}}',
     outOfRange: 'Escribe {{min}}–{{max}} {{unit}}',
-  },
-  discard: {
-    title: '¿Descartar los cambios?',
-    message: 'Lo que has escrito no se ha guardado.',
-    confirm: 'Descartar',
-    cancel: 'Seguir editando',
   },
   saved: 'Vehículo guardado',
 };

@@ -34,15 +34,9 @@ export const vehicleEditor: Translation<typeof source> = {
   },
   errors: {
     nameMissing: 'Saisissez un nom',
-    nameTooLong: '{{max}} caractères au maximum',
-    notNumber: 'Saisissez seulement un nombre',
+    nameTooLong: 'Utilisez {{max}} caractères au maximum',
+    notNumber: 'Saisissez un nombre en {{unit}}',
     outOfRange: 'Saisissez {{min}}–{{max}} {{unit}}',
-  },
-  discard: {
-    title: 'Abandonner les modifications ?',
-    message: 'Votre saisie n’a pas été enregistrée.',
-    confirm: 'Abandonner',
-    cancel: 'Continuer',
   },
   saved: 'Véhicule enregistré',
 };

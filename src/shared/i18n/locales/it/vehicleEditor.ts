@@ -35,14 +35,8 @@ export const vehicleEditor: Translation<typeof source> = {
   errors: {
     nameMissing: 'Inserisci un nome',
     nameTooLong: 'Usa al massimo {{max}} caratteri',
-    notNumber: 'Inserisci solo un numero',
+    notNumber: 'Inserisci un numero in {{unit}}',
     outOfRange: 'Inserisci {{min}}–{{max}} {{unit}}',
-  },
-  discard: {
-    title: 'Annullare le modifiche?',
-    message: 'I dati inseriti non sono stati salvati.',
-    confirm: 'Non salvare',
-    cancel: 'Continua',
   },
   saved: 'Veicolo salvato',
 };

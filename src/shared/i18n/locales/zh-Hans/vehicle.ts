@@ -8,9 +8,9 @@ export const vehicle: Translation<typeof source> = {
   },
   connectors: {
     household: '家用插头',
-    type1: 'Type 1',
-    type2: 'Type 2',
-    type3a: 'Type 3A',
+    type1: 'Type\u00A01',
+    type2: 'Type\u00A02',
+    type3a: 'Type\u00A03A',
     ccs: 'CCS',
   },
   typicalRange: '典型续航',

@@ -16,7 +16,7 @@ export const vehicleEditor: Translation<typeof source> = {
   capacity: '可用容量',
   consumption: '能耗',
   mass: '总质量',
-  massHint: '车辆、骑手和载物',
+  massHint: '含车辆、骑手和行李',
   motorways: {
     title: '可上高速公路',
     tooSlow: '最高车速低于 {{speed}} 时不可用',
@@ -35,14 +35,8 @@ export const vehicleEditor: Translation<typeof source> = {
   errors: {
     nameMissing: '请输入名称',
     nameTooLong: '最多 {{max}} 个字符',
-    notNumber: '请只输入数字',
+    notNumber: '请输入以 {{unit}} 为单位的数字',
     outOfRange: '请输入 {{min}}–{{max}} {{unit}}',
-  },
-  discard: {
-    title: '放弃更改？',
-    message: '你输入的内容尚未保存。',
-    confirm: '放弃',
-    cancel: '继续编辑',
   },
   saved: '车辆已保存',
 };
