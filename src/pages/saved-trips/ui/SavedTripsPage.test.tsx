@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import {
@@ -5,8 +6,15 @@ import {
   createDemoWaypoints,
   getDemoPlace,
 } from '../../../../test/factories/demoTrip';
-import { openTab, pressButton, renderApp } from '../../../../test/support/renderApp';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../../../../test/support/renderApp';
 import { renderSavedTrip, submitTripName } from '../../../../test/support/tripDetail';
+import { createDraftEntries } from '../../../../test/support/tripEntries';
 
 describe('the list', () => {
   it('leads to Planner while it is empty', async () => {
@@ -134,5 +142,64 @@ describe('actions', () => {
     await pressButton('Cancel');
 
     expect(screen.getByRole('button', { name: 'Lake day' })).toBeOnTheScreen();
+  });
+});
+
+describe('opening a trip over a draft', () => {
+  const unsavedDraft = { waypoints: createDemoWaypoints(['Verona', 'Garda']) };
+
+  async function pressTripOverDraft(draft) {
+    await renderSavedTrip({}, { storageEntries: createDraftEntries(draft) });
+    await pressButton('Lake day');
+  }
+
+  it('keeps unsaved stops after Cancel', async () => {
+    await pressTripOverDraft(unsavedDraft);
+
+    await pressButton('Cancel');
+    await openTab('Planner');
+
+    expect(await screen.findByRole('button', { name: 'Stop 1: Garda' })).toBeOnTheScreen();
+  });
+
+  it('replaces unsaved stops after confirmation', async () => {
+    await pressTripOverDraft(unsavedDraft);
+
+    await pressButton('Open trip');
+
+    expect(await screen.findByRole('button', { name: 'Stop 1: Lazise' })).toBeOnTheScreen();
+  });
+
+  it('needs no confirmation when only the start charge has changed', async () => {
+    await pressTripOverDraft({ tripId: 'trip-1', startChargePct: 55 });
+
+    expect(await screen.findByRole('tab', { name: 'Planner', selected: true })).toBeOnTheScreen();
+  });
+});
+
+describe('a deletion whose write fails', () => {
+  beforeEach(async () => {
+    await renderSavedTrip();
+    await pressButton('Actions for Lake day');
+    await pressButton('Delete trip');
+    // The draft's debounced write must not be the one that fails.
+    await advanceTime(1000);
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await pressButton('Delete');
+    await screen.findByText(/may be lost when the app closes/);
+  });
+
+  it('offers Close in place of Cancel', () => {
+    expect(screen.getByRole('button', { name: 'Close' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
+  });
+
+  it('is stored by Retry', async () => {
+    await pressButton('Retry');
+
+    await restartApp();
+    await openTab('Trips');
+
+    expect(screen.getByText('No saved trips yet')).toBeOnTheScreen();
   });
 });

@@ -2,31 +2,24 @@ import type { TripPlan } from '@arrivolt/core';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-import { openSavedTrip } from '@/features/plan-trip';
-import { useAppNavigation, useTabBarInset } from '@/shared/navigation';
+import { useTabBarInset } from '@/shared/navigation';
 
 import { TripCard } from './TripCard';
 
 interface TripListProps {
   trips: TripPlan[];
+  onOpen: (trip: TripPlan) => void;
   onOpenMenu: (trip: TripPlan) => void;
 }
 
-export function TripList({ trips, onOpenMenu }: TripListProps): ReactElement {
-  const navigation = useAppNavigation();
+export function TripList({ trips, onOpen, onOpenMenu }: TripListProps): ReactElement {
   const tabBarInset = useTabBarInset();
-
-  async function openTrip(trip: TripPlan): Promise<void> {
-    await openSavedTrip(trip.id);
-    navigation.popTo('Tabs', { screen: 'Planner' });
-  }
-
   return (
     <FlashList
       data={trips}
       keyExtractor={(trip) => trip.id}
       renderItem={({ item }) => (
-        <TripCard trip={item} onOpen={() => openTrip(item)} onOpenMenu={() => onOpenMenu(item)} />
+        <TripCard trip={item} onOpen={() => onOpen(item)} onOpenMenu={() => onOpenMenu(item)} />
       )}
       // A card reads its cached results when it renders, so none renders ahead of the viewport.
       drawDistance={0}

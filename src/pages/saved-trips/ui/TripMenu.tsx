@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeleteTripDialog, RenameTripDialog } from '@/features/manage-trip';
-import { ActionRow, Divider, Overlay, SheetPanel } from '@/shared/ui';
+import { ActionRow, Overlay, SheetPanel } from '@/shared/ui';
 
 interface TripMenuProps {
   trip: TripPlan;
@@ -22,7 +22,6 @@ export function TripMenu({ trip, onClose }: TripMenuProps): ReactElement {
             title={t('tripActions.rename.title')}
             onPress={() => setPanel('rename')}
           />
-          <Divider />
           <ActionRow
             icon="trash-can-outline"
             color="danger"

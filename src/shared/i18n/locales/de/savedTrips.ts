@@ -8,10 +8,14 @@ export const savedTrips: Translation<typeof source> = {
   vehicleDeleted: 'Fahrzeug fehlt',
   notPlanned: 'Bereit zum Planen',
   actions: 'Aktionen für {{name}}',
+  replaceDraft: {
+    title: '„{{name}}“ öffnen?',
+    message: 'Die Tour ersetzt die nicht gespeicherten Stopps im Planer.',
+    confirm: 'Öffnen',
+  },
   empty: {
     title: 'Noch keine Touren',
-    message:
-      'Speichere eine Route, und du findest Stopps und Akkuschätzung hier, auch ohne Verbindung.',
+    message: 'Speichere eine Tour, und du findest Stopps und Akkuschätzung hier, auch offline.',
     action: 'Tour planen',
   },
 };

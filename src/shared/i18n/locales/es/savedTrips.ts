@@ -8,10 +8,14 @@ export const savedTrips: Translation<typeof source> = {
   vehicleDeleted: 'Necesita otro vehículo',
   notPlanned: 'Listo para planificar',
   actions: 'Acciones de {{name}}',
+  replaceDraft: {
+    title: '¿Abrir «{{name}}»?',
+    message: 'Sustituirá las paradas que aún no has guardado.',
+    confirm: 'Abrir viaje',
+  },
   empty: {
     title: 'Aún no hay viajes',
-    message:
-      'Guarda una ruta que te guste y tendrás aquí sus paradas y estimaciones, incluso sin conexión.',
+    message: 'Guarda un viaje y tendrás aquí sus paradas y estimaciones, incluso sin conexión.',
     action: 'Planificar un viaje',
   },
 };

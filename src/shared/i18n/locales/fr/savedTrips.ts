@@ -8,10 +8,15 @@ export const savedTrips: Translation<typeof source> = {
   vehicleDeleted: 'Véhicule à choisir',
   notPlanned: 'Prêt à planifier',
   actions: 'Actions pour {{name}}',
+  replaceDraft: {
+    title: 'Ouvrir « {{name}} » ?',
+    message: 'Ce trajet remplacera les étapes que vous n’avez pas enregistrées.',
+    confirm: 'Ouvrir',
+  },
   empty: {
     title: 'Aucun trajet enregistré',
     message:
-      'Enregistrez un itinéraire pour retrouver ici ses étapes et ses estimations, même sans connexion.',
+      'Enregistrez un trajet pour retrouver ici ses étapes et ses estimations, même hors ligne.',
     action: 'Planifier un trajet',
   },
 };

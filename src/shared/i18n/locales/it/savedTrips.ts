@@ -8,10 +8,14 @@ export const savedTrips: Translation<typeof source> = {
   vehicleDeleted: 'Serve un altro veicolo',
   notPlanned: 'Da pianificare',
   actions: 'Azioni per {{name}}',
+  replaceDraft: {
+    title: 'Aprire “{{name}}”?',
+    message: 'Sostituirà le tappe non salvate che stai pianificando.',
+    confirm: 'Apri viaggio',
+  },
   empty: {
     title: 'Nessun viaggio salvato',
-    message:
-      'Salva un percorso che ti piace: ritroverai qui tappe e stime della batteria, anche senza connessione.',
+    message: 'Salva un viaggio per ritrovare qui tappe e stime della batteria, anche offline.',
     action: 'Pianifica un viaggio',
   },
 };
