@@ -19,16 +19,31 @@ it('uses the decimal separator of the locale', () => {
   expect(formatter.formatPercent(9.4, 1).value).toBe('9,4');
 });
 
+it.each([
+  [5, '5.0'],
+  [1.74, '1.74'],
+])('formats a capacity of %d kWh as %s', (capacityKwh, expectedValue) => {
+  expect(metricFormatter.formatCapacity(capacityKwh).value).toBe(expectedValue);
+});
+
+it.each([
+  ['de-DE', '15\u00A0%'],
+  ['it-IT', '15%'],
+  ['zh-Hans-CN', '15%'],
+])('formats a percentage in %s as "%s"', (locale, expectedText) => {
+  expect(getFormatter({ locale, units: 'metric' }).formatPercent(15).text).toBe(expectedText);
+});
+
 it('prints no sign for a negative value that rounds to zero', () => {
   expect(metricFormatter.formatTemperature(-0.3).value).toBe('0');
 });
 
 it.each([
-  [0, '0 min'],
-  [10, '1 min'],
-  [1500, '25 min'],
-  [3590, '1 h 00'],
-  [14_460, '4 h 01'],
+  [0, '0\u00A0min'],
+  [10, '1\u00A0min'],
+  [1500, '25\u00A0min'],
+  [3590, '1\u00A0h\u00A000'],
+  [14_460, '4\u00A0h\u00A001'],
 ])('formats %d s as %s', (durationS, expectedText) => {
   expect(metricFormatter.formatDuration(durationS)).toBe(expectedText);
 });

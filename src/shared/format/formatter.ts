@@ -1,4 +1,5 @@
 import type { UnitSystem } from '@arrivolt/core';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { createQuantityFormatter, type QuantityFormatter } from './quantityFormatter';
 import { createTimeFormatter, type TimeFormatter } from './timeFormatter';
@@ -11,15 +12,11 @@ interface FormatterOptions {
   units: UnitSystem;
 }
 
-const formatterCache = new Map<string, Formatter>();
+function createFormatter({ locale, units }: FormatterOptions): Formatter {
+  return { ...createQuantityFormatter(locale, units), ...createTimeFormatter(locale) };
+}
 
 /** Caches its result, because each `Intl` constructor is a slow native call on Hermes. */
-export function getFormatter({ locale, units }: FormatterOptions): Formatter {
-  const cacheKey = `${locale} ${units}`;
-  const formatter = formatterCache.get(cacheKey) ?? {
-    ...createQuantityFormatter(locale, units),
-    ...createTimeFormatter(locale),
-  };
-  formatterCache.set(cacheKey, formatter);
-  return formatter;
-}
+export const getFormatter = memoize(createFormatter, {
+  getCacheKey: ({ locale, units }) => `${locale} ${units}`,
+});

@@ -1,13 +1,16 @@
 import type { UnitSystem } from '@arrivolt/core';
+import { round } from 'es-toolkit/math/round';
 
 import { DISPLAY_UNITS, type DisplayUnit } from './displayUnits';
 
 export interface Quantity {
   value: string;
   unit: string;
-  /** `value` and `unit`, joined by a no-break space. */
+  /** `value` and `unit`, joined so that no line breaks between them. */
   text: string;
 }
+
+const UNSPACED_PERCENT_LOCALE_PATTERN = /^(it|zh)\b/;
 
 type FractionDigits = 0 | 1 | 2;
 
@@ -48,6 +51,12 @@ export function createQuantityFormatter(locale: string, units: UnitSystem): Quan
     return formatValue(value * unit.factor, unit.symbol, fractionDigits);
   }
 
+  function formatPercent(pct: number, fractionDigits: FractionDigits = 0): Quantity {
+    const quantity = formatValue(pct, '%', fractionDigits);
+    const isUnspaced = UNSPACED_PERCENT_LOCALE_PATTERN.test(locale);
+    return isUnspaced ? { ...quantity, text: `${quantity.value}%` } : quantity;
+  }
+
   return {
     formatDecimal: (value) => decimalFormat.format(value),
     formatDistance: (distanceM, fractionDigits = 1) =>
@@ -59,9 +68,10 @@ export function createQuantityFormatter(locale: string, units: UnitSystem): Quan
     formatTemperature: (tempC) =>
       units === 'metric' ? formatValue(tempC, '°C', 0) : formatValue(tempC * 1.8 + 32, '°F', 0),
     formatEnergy: (energyWh) => formatValue(energyWh / 1000, 'kWh', 2),
-    formatCapacity: (capacityKwh) => formatValue(capacityKwh, 'kWh', 1),
+    formatCapacity: (capacityKwh) =>
+      formatValue(capacityKwh, 'kWh', capacityKwh === round(capacityKwh, 1) ? 1 : 2),
     formatPower: (powerKw) => createQuantity(decimalFormat.format(powerKw), 'kW'),
-    formatPercent: (pct, fractionDigits = 0) => formatValue(pct, '%', fractionDigits),
+    formatPercent,
   };
 }
 

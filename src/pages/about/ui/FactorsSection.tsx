@@ -2,6 +2,10 @@ import {
   DEFAULT_CHARGE_TARGET_PCT,
   HIGHWAY_SPEED_KMH,
   MAX_BASE_CONSUMPTION_SPEED_KMH,
+  MAX_TEMP_FACTOR,
+  MAX_WIND_FACTOR,
+  MIN_WIND_FACTOR,
+  REFERENCE_TEMP_C,
 } from '@arrivolt/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,16 +30,16 @@ export function FactorsSection(): ReactElement {
         icon="snowflake"
         title={t('cold.title')}
         message={t('cold.message', {
-          temperature: formatTemperature(15).text,
-          increase: formatPercent(30).text,
+          temperature: formatTemperature(REFERENCE_TEMP_C).text,
+          increase: formatPercent((MAX_TEMP_FACTOR - 1) * 100).text,
         })}
       />
       <TopicRow
         icon="weather-windy"
         title={t('wind.title')}
         message={t('wind.message', {
-          increase: formatPercent(20).text,
-          decrease: formatPercent(10).text,
+          increase: formatPercent((MAX_WIND_FACTOR - 1) * 100).text,
+          decrease: formatPercent((1 - MIN_WIND_FACTOR) * 100).text,
         })}
       />
       <TopicRow

@@ -20,7 +20,7 @@ export function SourceLink({ address }: { address: string }): ReactElement {
       onPress={openLink}
       className="-mb-3 min-h-11 flex-row items-center gap-1 active:opacity-60"
     >
-      <Text variant="footnoteStrong" color="primary" className="shrink">
+      <Text variant="footnoteStrong" color="primary" className="min-w-0 shrink">
         {address}
       </Text>
       <Icon name="open-in-new" size={14} color="primary" />

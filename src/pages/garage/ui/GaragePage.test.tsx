@@ -22,7 +22,7 @@ async function openGarage(options = {}) {
 }
 
 async function openDeleteDialog(name) {
-  await pressButton(`More options for ${name}`);
+  await pressButton(`Actions for ${name}`);
   await pressButton('Delete');
 }
 
@@ -70,7 +70,7 @@ it('keeps the starred vehicle active after a restart', async () => {
 it('opens the editor from the menu', async () => {
   await openGarage();
 
-  await pressButton('More options for Weekend bike');
+  await pressButton('Actions for Weekend bike');
   await pressButton('Edit');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Weekend bike');

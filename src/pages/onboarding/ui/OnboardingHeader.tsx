@@ -12,6 +12,7 @@ import { Wordmark } from './Wordmark';
 
 /** On a shorter screen, or with larger text, the steps need the tagline's room. */
 const MIN_TAGLINE_WINDOW_HEIGHT = 760;
+const MIN_CONTENT_HEIGHT = 110;
 
 const { skyTop, skyBottom, light } = ILLUSTRATION_COLORS;
 
@@ -19,9 +20,11 @@ export function OnboardingHeader(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height: windowHeight, fontScale } = useWindowDimensions();
-  const hasTagline = windowHeight >= MIN_TAGLINE_WINDOW_HEIGHT * Math.max(fontScale, 1);
+  const scaledHeight = windowHeight / Math.max(fontScale, 1);
+  const hasTagline = scaledHeight >= MIN_TAGLINE_WINDOW_HEIGHT;
+  const compactHeight = Math.max(scaledHeight * 0.32, insets.top + MIN_CONTENT_HEIGHT);
   return (
-    <View style={{ height: hasTagline ? '47%' : '32%' }}>
+    <View style={{ height: hasTagline ? '47%' : compactHeight }}>
       <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="sky" x1={0} y1={0} x2={0} y2={1}>

@@ -1,6 +1,7 @@
 import { type Language, LANGUAGES } from '@arrivolt/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { updatePreferences, usePreferences } from '@/entities/preferences';
 import { LANGUAGE_NAMES } from '@/shared/i18n';
@@ -32,14 +33,16 @@ export function LanguageRow(): ReactElement {
       {isPickerOpen && (
         <Overlay onClose={closePicker}>
           <SheetPanel title={t('settings.language')} onClose={closePicker}>
-            {LANGUAGES.map((language) => (
-              <OptionRow
-                key={language}
-                title={LANGUAGE_NAMES[language]}
-                isSelected={language === preferences.language}
-                onPress={() => selectLanguage(language)}
-              />
-            ))}
+            <View role="radiogroup">
+              {LANGUAGES.map((language) => (
+                <OptionRow
+                  key={language}
+                  title={LANGUAGE_NAMES[language]}
+                  isSelected={language === preferences.language}
+                  onPress={() => selectLanguage(language)}
+                />
+              ))}
+            </View>
           </SheetPanel>
         </Overlay>
       )}

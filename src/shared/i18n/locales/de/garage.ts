@@ -18,7 +18,7 @@ export const garage: Translation<typeof source> = {
   activate: '{{name}} als aktiv festlegen',
   isActive: '{{name}} ist dein aktives Fahrzeug',
   menu: {
-    open: 'Weitere Aktionen für {{name}}',
+    open: 'Aktionen für {{name}}',
     activate: 'Als aktiv festlegen',
     edit: 'Bearbeiten',
   },

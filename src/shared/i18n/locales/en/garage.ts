@@ -15,7 +15,7 @@ export const garage = {
   activate: 'Set {{name}} as active',
   isActive: '{{name}} is your active vehicle',
   menu: {
-    open: 'More options for {{name}}',
+    open: 'Actions for {{name}}',
     activate: 'Set as active',
     edit: 'Edit',
   },

@@ -18,7 +18,7 @@ export const garage: Translation<typeof source> = {
   activate: 'Usar {{name}} como vehículo activo',
   isActive: '{{name}} es tu vehículo activo',
   menu: {
-    open: 'Más opciones para {{name}}',
+    open: 'Acciones de {{name}}',
     activate: 'Usar como activo',
     edit: 'Editar',
   },

@@ -18,7 +18,7 @@ export const garage: Translation<typeof source> = {
   activate: 'Définir {{name}} comme véhicule actif',
   isActive: '{{name}} est votre véhicule actif',
   menu: {
-    open: 'Plus d’options pour {{name}}',
+    open: 'Actions pour {{name}}',
     activate: 'Définir comme actif',
     edit: 'Modifier',
   },

@@ -18,7 +18,7 @@ export const garage: Translation<typeof source> = {
   activate: 'Imposta {{name}} come veicolo attivo',
   isActive: '{{name}} è il tuo veicolo attivo',
   menu: {
-    open: 'Altre opzioni per {{name}}',
+    open: 'Azioni per {{name}}',
     activate: 'Imposta come attivo',
     edit: 'Modifica',
   },

@@ -65,7 +65,7 @@ export const about: Translation<typeof source> = {
     },
     map: {
       title: '地图',
-      message: '地图由 Google 地图绘制，搜索和路线并非来自它。',
+      message: 'Google 地图仅用于显示底图，不提供搜索和路线。',
     },
     appData: '应用内数据',
     catalog: {

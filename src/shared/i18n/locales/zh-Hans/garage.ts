@@ -18,7 +18,7 @@ export const garage: Translation<typeof source> = {
   activate: '将{{name}}设为当前车辆',
   isActive: '“{{name}}”是你的当前车辆',
   menu: {
-    open: '{{name}}的更多选项',
+    open: '{{name}}的操作',
     activate: '设为当前车辆',
     edit: '编辑',
   },
