@@ -7,6 +7,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots' },
+    { name: 'bench', testDir: 'test/benchmarks', workers: 1 },
   ],
   timeout: 120_000,
   expect: { timeout: 20_000 },

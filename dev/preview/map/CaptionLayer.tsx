@@ -13,6 +13,9 @@ import {
 
 import { getTownCaptions } from './townCaptions';
 
+/** Leaves room for a town's name on either side. */
+const TOWN_MARGIN = 56;
+
 interface CaptionLayerProps {
   markers: MapMarker[];
   viewport: Viewport;
@@ -29,7 +32,7 @@ export const CaptionLayer = memo(function CaptionLayer({
   const { getScreenPoint, width } = viewport;
   const townCaptions = getTownCaptions(markers, zoom).filter(({ coordinate }) => {
     const { x, y } = getScreenPoint(coordinate);
-    return x >= 0 && x <= width && y >= topInset;
+    return x >= TOWN_MARGIN && x <= width - TOWN_MARGIN && y >= topInset;
   });
   const captions = [...getMarkerCaptions(markers), ...townCaptions];
   return positionCaptions(captions, markers, viewport).map(({ id, coordinate, ...caption }) => (

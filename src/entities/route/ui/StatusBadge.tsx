@@ -1,6 +1,6 @@
 import type { RouteStatus } from '@arrivolt/core';
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +9,11 @@ import { Icon, Text, TONES } from '@/shared/ui';
 import { STATUS_STYLES } from '../model/statusStyles';
 
 /** Takes its width from its text in a row, or in a column with `items-start`. */
-export function StatusBadge({ status }: { status: RouteStatus }): ReactElement {
+export const StatusBadge = memo(function StatusBadge({
+  status,
+}: {
+  status: RouteStatus;
+}): ReactElement {
   const { t } = useTranslation();
   const { tone, icon } = STATUS_STYLES[status];
   return (
@@ -25,4 +29,4 @@ export function StatusBadge({ status }: { status: RouteStatus }): ReactElement {
       </Text>
     </View>
   );
-}
+});

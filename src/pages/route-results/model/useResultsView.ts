@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { type TripResults, useResults } from '@/entities/trip';
 
+import { commitPreview } from './previewStore';
 import { type PendingPlan, usePendingPlan } from './usePendingPlan';
 
 export type ResultsView =
@@ -17,6 +18,7 @@ export function useResultsView(): ResultsView | null {
   const [areSlidersOpen, setAreSlidersOpen] = useState(false);
 
   function closeSliders(): void {
+    commitPreview();
     setAreSlidersOpen(false);
   }
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getSelectedRoute, setReservePct, setStartChargePct } from '@/entities/trip';
-import { BatterySliders } from '@/features/plan-trip';
+import { getSelectedRoute } from '@/entities/trip';
 import { Button } from '@/shared/ui';
 
 import type { ResultsView } from '../model/useResultsView';
+import { PreviewSliders } from './PreviewSliders';
 import { RouteActions } from './RouteActions';
 
 /** The sliders are in the action bar, so that a banner that appears cannot move them. */
@@ -20,12 +20,7 @@ export function ResultsActions({ view }: { view: ResultsView }): ReactElement {
     case 'recalculation':
       return (
         <View>
-          <BatterySliders
-            startChargePct={view.results.request.startChargePct}
-            reservePct={view.results.request.reservePct}
-            onStartChargeChange={setStartChargePct}
-            onReserveChange={setReservePct}
-          />
+          <PreviewSliders results={view.results} />
           <Button label={t('common.done')} onPress={view.closeSliders} />
         </View>
       );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import {
   getDraftWaypoints,
@@ -11,6 +11,7 @@ import type { ToolbarWidths } from '@/shared/map';
 import { RouteMap } from '@/widgets/route-map';
 
 import { useCursorDistanceM } from '../model/cursorStore';
+import { applyPreviewChanges, usePreviewChanges } from '../model/previewStore';
 
 interface ResultsMapProps {
   /** Null while a plan is in progress, when the map shows only the draft's waypoints. */
@@ -23,13 +24,19 @@ interface ResultsMapProps {
 export function ResultsMap({ results, ...layoutProps }: ResultsMapProps): ReactElement {
   const draft = useDraft();
   const cursorDistanceM = useCursorDistanceM();
-  if (!results) return <RouteMap waypoints={getDraftWaypoints(draft)} {...layoutProps} />;
+  const changes = usePreviewChanges();
+  const preview = useMemo(
+    () => results && applyPreviewChanges(results, changes),
+    [results, changes]
+  );
+
+  if (!preview) return <RouteMap waypoints={getDraftWaypoints(draft)} {...layoutProps} />;
   return (
     <RouteMap
-      waypoints={getSelectedRoute(results).waypoints}
-      routes={results.routes}
-      selectedRouteIndex={results.selectedRouteIndex}
-      batterySettings={results.request}
+      waypoints={getSelectedRoute(preview).waypoints}
+      routes={preview.routes}
+      selectedRouteIndex={preview.selectedRouteIndex}
+      batterySettings={preview.request}
       onSelectRoute={selectRoute}
       cursorDistanceM={cursorDistanceM}
       {...layoutProps}

@@ -48,6 +48,12 @@ describe('figures', () => {
     expect(getRouteTabs()[0]).toHaveAccessibleName('Route 1: 3 h 08, 72 km, 62.7 % on arrival, OK');
   });
 
+  it('shows Unreachable in the tab of a route that is out of range', async () => {
+    await planDemoTrip();
+
+    expect(within(getRouteTabs()[1]).getByText('Unreachable')).toBeOnTheScreen();
+  });
+
   it('shows no tab for a single route', async () => {
     await planRoadTrip([0, 20]);
 
