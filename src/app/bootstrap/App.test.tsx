@@ -36,17 +36,23 @@ describe('launch', () => {
 });
 
 describe('a failed read of a collection', () => {
-  function launchWithFailedRead() {
+  function launchWithFailedRead(options) {
     AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('database is locked'));
-    return renderApp({ vehicles: [createVehicle()], auth: { isSignedIn: true } });
+    return renderApp({ vehicles: [createVehicle()], ...options });
   }
 
   suppressBoundaryLogs();
 
   it('starts no sync', async () => {
-    const { api } = await launchWithFailedRead();
+    const { api } = await launchWithFailedRead({ auth: { isSignedIn: true } });
 
     expect(api.syncRecords).not.toHaveBeenCalled();
+  });
+
+  it("is explained in the device's language", async () => {
+    await launchWithFailedRead({ languageTag: 'de-DE' });
+
+    expect(screen.getByRole('button', { name: 'Neu starten' })).toBeOnTheScreen();
   });
 
   it('offers a restart that loads the records', async () => {

@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import { loadPreferences } from '@/entities/preferences';
+import { getPreferences, loadPreferences } from '@/entities/preferences';
 import { setAccount } from '@/entities/session';
 import { loadTrips } from '@/entities/trip';
 import { loadVehicles } from '@/entities/vehicle';
@@ -14,6 +14,8 @@ import { subscribeToStorageErrors } from '@/shared/storage';
 import { showToast } from '@/shared/ui';
 
 async function loadStoredData(): Promise<void> {
+  // If the preferences cannot be read, the crash screen appears in the device's language.
+  await i18n.changeLanguage(getPreferences().language);
   // A storage error's message and a new draft's defaults both depend on the preferences.
   await loadPreferences();
   await Promise.all([loadVehicles(), loadTrips(), loadSyncState()]);

@@ -75,14 +75,14 @@ export const account: Translation<typeof source> = {
     message:
       'Es wird nichts synchronisiert, bis du entscheidest, was mit den Fahrzeugen und Touren passiert.',
     merge: 'Zu diesem Konto hinzufügen',
-    replace: 'Durch Kontodaten ersetzen',
+    replace: 'Durch die des Kontos ersetzen',
     confirmTitle: 'Daten auf dem Handy ersetzen?',
     confirmMessage:
       'Die Fahrzeuge und Touren werden entfernt. Was nicht mit dem anderen Konto synchronisiert ist, geht verloren.',
     confirm: 'Ersetzen',
   },
   signOut: 'Abmelden',
-  signOutHint: 'Deine Daten bleiben auf diesem Handy',
+  signOutHint: 'Daten bleiben auf dem Handy',
   signedOut: 'Abgemeldet',
   cloudDeletion: {
     action: 'Cloud-Daten löschen',
