@@ -4,6 +4,8 @@ import { zip } from 'es-toolkit/array/zip';
 import { getStopNumber } from '@/entities/route';
 import { getSelectedRoute, type TripResults } from '@/entities/trip';
 
+import { getDepartureMs } from './departure';
+
 export interface TimelineEntry extends ScheduleEntry {
   waypoint: Waypoint;
   stopNumber: number;
@@ -15,14 +17,13 @@ export interface TimelineEntry extends ScheduleEntry {
 
 /** Returns one entry for each waypoint of the selected route. */
 export function createTimeline(results: TripResults): TimelineEntry[] {
-  const { request, plannedAt } = results;
   const route = getSelectedRoute(results);
-  const schedule = getSchedule(route, Date.parse(request.departureAt ?? plannedAt));
+  const schedule = getSchedule(route, getDepartureMs(results));
   return zip(route.waypoints, schedule).map(([waypoint, scheduleEntry], index) => ({
     ...scheduleEntry,
     waypoint,
     stopNumber: getStopNumber(route.waypoints, index),
-    batteryPct: route.legs[index - 1]?.arrivalPct ?? request.startChargePct,
+    batteryPct: route.legs[index - 1]?.arrivalPct ?? results.request.startChargePct,
     nextLeg: route.legs[index] ?? null,
   }));
 }

@@ -26,7 +26,7 @@ export function RideActions({ results }: { results: TripResults }): ReactElement
         label={t('tripDetail.export.action')}
         isLoading={isExporting}
         onPress={exportRoute}
-        className="shrink grow"
+        className="grow"
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useDraftTrip } from '@/entities/trip';
 import { SaveTripDialog } from '@/features/manage-trip';
@@ -17,7 +18,9 @@ export function SaveControl(): ReactElement {
   return (
     <>
       {trip && !hasChanges ? (
-        <IconLabel icon="bookmark-check" label={t('results.saved')} />
+        <View className="min-h-11 justify-center">
+          <IconLabel icon="bookmark-check" label={t('results.saved')} />
+        </View>
       ) : (
         <Chip
           variant="primary"

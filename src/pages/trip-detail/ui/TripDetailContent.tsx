@@ -9,6 +9,7 @@ import { RouteWarnings } from '@/widgets/route-warnings';
 
 import { useScrollToTopOn } from '../model/useScrollToTopOn';
 import { Disclaimer } from './Disclaimer';
+import { PastDepartureWarning } from './PastDepartureWarning';
 import { ReplanStatus } from './ReplanStatus';
 import { RideActions } from './RideActions';
 import { Timeline } from './timeline/Timeline';
@@ -34,7 +35,12 @@ export function TripDetailContent({ results }: { results: TripResults }): ReactE
         <OfflineBanner />
         {status !== 'idle' && <ReplanStatus results={results} />}
         <TripSummaryCard results={results} />
-        {status !== 'loading' && <RouteWarnings results={results} />}
+        {status !== 'loading' && (
+          <>
+            <RouteWarnings results={results} />
+            <PastDepartureWarning results={results} />
+          </>
+        )}
         <Timeline results={results} />
         {!areActionsPinned && <RideActions results={results} />}
         <DataAttribution />

@@ -178,7 +178,7 @@ describe('a failed save', () => {
   it('stores one trip after a retry', async () => {
     await failSave();
 
-    await pressButton('Save');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Trip saved')).toBeOnTheScreen();
     expect(await findStoredTrips()).toHaveLength(1);

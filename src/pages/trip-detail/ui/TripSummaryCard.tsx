@@ -21,13 +21,15 @@ export function TripSummaryCard({ results }: { results: TripResults }): ReactEle
 
   return (
     <Card className="px-4">
-      <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-3 gap-y-2 py-3">
-        <Statistic
-          label={t('results.statistics.distance')}
-          value={formatDistance(route.distanceM)}
-        />
-        <Statistic label={t('tripDetail.totalTime')} value={formatDuration(totalDurationS)} />
-        <Statistic label={t('results.statistics.energy')} value={formatEnergy(energyWh)} />
+      <View className="flex-row flex-wrap-reverse items-center gap-x-4 gap-y-2 py-3">
+        <View className="max-w-full grow flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+          <Statistic
+            label={t('results.statistics.distance')}
+            value={formatDistance(route.distanceM)}
+          />
+          <Statistic label={t('tripDetail.totalTime')} value={formatDuration(totalDurationS)} />
+          <Statistic label={t('results.statistics.energy')} value={formatEnergy(energyWh)} />
+        </View>
         <StatusBadge status={route.status} />
       </View>
       <Divider />

@@ -1,8 +1,8 @@
-import { setAutoCharge } from '@/entities/trip';
+import { setAutoCharge, setExcludedChargerIds } from '@/entities/trip';
 import { getActiveVehicle, saveVehicle } from '@/entities/vehicle';
 import { usePlanTrip } from '@/features/plan-trip';
 
-import type { ChargingFix } from './chargingFailure';
+import type { ChargingFix } from './chargingFixes';
 
 function addType2Connector(): void {
   const vehicle = getActiveVehicle();
@@ -16,6 +16,7 @@ export function useChargingFix(): (fix: ChargingFix) => void {
   const { startPlanning } = usePlanTrip();
   return (fix) => {
     if (fix === 'addChargingStops') setAutoCharge(true);
+    if (fix === 'allowExcludedChargers') setExcludedChargerIds([]);
     if (fix === 'addAdapter') addType2Connector();
     startPlanning();
   };

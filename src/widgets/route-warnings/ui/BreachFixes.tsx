@@ -12,7 +12,7 @@ import {
 import { useAreResultsOutdated, usePlanTrip } from '@/features/plan-trip';
 import { Chip } from '@/shared/ui';
 
-import { findChargingFix } from '../model/chargingFailure';
+import { getChargingFixes } from '../model/chargingFixes';
 import { useChargingFix } from '../model/useChargingFix';
 
 export function BreachFixes({ results }: { results: TripResults }): ReactElement {
@@ -25,7 +25,7 @@ export function BreachFixes({ results }: { results: TripResults }): ReactElement
   const route = getSelectedRoute(results);
   const startChargePct = findMinimumStartChargePct(route, results.request);
   // The `chargingStatus` of outdated results describes another trip or vehicle.
-  const chargingFix = canPlan && !isOutdated ? findChargingFix(route) : null;
+  const chargingFixes = canPlan && !isOutdated ? getChargingFixes(route, results.request) : [];
 
   return (
     <>
@@ -45,14 +45,15 @@ export function BreachFixes({ results }: { results: TripResults }): ReactElement
           onPress={() => selectRoute(selectBestRouteIndex(results.routes))}
         />
       )}
-      {chargingFix !== null && (
+      {chargingFixes.map((fix) => (
         <Chip
+          key={fix}
           variant="surface"
-          icon={chargingFix === 'retry' ? 'refresh' : undefined}
-          label={t(chargingFix === 'retry' ? 'common.retry' : `routeWarnings.fixes.${chargingFix}`)}
-          onPress={() => applyChargingFix(chargingFix)}
+          icon={fix === 'retry' ? 'refresh' : undefined}
+          label={t(fix === 'retry' ? 'common.retry' : `routeWarnings.fixes.${fix}`)}
+          onPress={() => applyChargingFix(fix)}
         />
-      )}
+      ))}
     </>
   );
 }

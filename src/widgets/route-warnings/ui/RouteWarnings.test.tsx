@@ -6,6 +6,7 @@ import { createRoadCharger } from '../../../../test/factories/straightRoad';
 import { createVehicle } from '../../../../test/factories/vehicle';
 import { pressButton, user } from '../../../../test/support/renderApp';
 import {
+  getGauge,
   getRouteTabs,
   moveSlider,
   planDemoTrip,
@@ -65,7 +66,8 @@ describe('fixes', () => {
 
     await pressButton('Leave with 90 %');
 
-    expect(getRouteTabs()[0]).toHaveAccessibleName(/15.0 % on arrival, OK/);
+    expect(getGauge()).toHaveTextContent('15.0%');
+    expect(screen.getByText('OK')).toBeOnTheScreen();
   });
 
   it('offers no start charge when 100 % is too little', async () => {
@@ -116,6 +118,18 @@ describe('fixes', () => {
 
     expect(screen.getByRole('alert', { name: 'Charger at km 37' })).toBeOnTheScreen();
     expect(queryButton('Update charging stops')).toBeNull();
+  });
+
+  it('allows an excluded charger again when no other remains', async () => {
+    await planRoadTrip([0, 50], {
+      autoCharge: true,
+      chargers: [createRoadCharger(30)],
+      excludedChargerIds: ['node-30'],
+    });
+
+    await pressButton('Allow skipped chargers');
+
+    expect(await screen.findByLabelText(CHARGING_STOP)).toBeOnTheScreen();
   });
 
   it('offers only the fixes without a request while offline', async () => {

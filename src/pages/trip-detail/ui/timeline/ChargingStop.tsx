@@ -28,7 +28,7 @@ export function ChargingStop({ entry, results }: WaypointProps): ReactElement {
     <>
       <WaypointHeader entry={entry} results={results}>
         {connectors.length > 0 ? (
-          <IconLabel icon="power-plug-outline" label={connectorNames.join(', ')} />
+          <IconLabel icon="power-plug-outline" label={connectorNames.join(' / ')} />
         ) : (
           <IconLabel icon="help-circle-outline" label={t('tripDetail.charging.unknownPlug')} />
         )}

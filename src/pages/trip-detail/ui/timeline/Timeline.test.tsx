@@ -76,9 +76,42 @@ describe('clock times', () => {
   });
 });
 
+describe('a past departure', () => {
+  const PAST_DEPARTURE_TITLE = 'Times and weather are out of date';
+  const plannedAt = new Date(2027, 4, 10, 8).toISOString();
+
+  it('is named above the clock times', async () => {
+    await renderTripDetail({ plannedAt });
+
+    expect(screen.getByText(/^They are for leaving today at 8:00/)).toBeOnTheScreen();
+  });
+
+  it('is flagged while the screen stays open', async () => {
+    await renderTripDetail();
+
+    await advanceTime(16 * 60_000);
+
+    expect(screen.getByText(PAST_DEPARTURE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('is not flagged when an old plan has a future departureAt', async () => {
+    await renderTripDetail({ plannedAt, departureAt: new Date(2027, 4, 10, 10).toISOString() });
+
+    expect(screen.queryByText(PAST_DEPARTURE_TITLE)).not.toBeOnTheScreen();
+  });
+
+  it('moves to now on Plan again', async () => {
+    await renderTripDetail({ plannedAt });
+
+    await pressButton('Plan again');
+
+    expect(await screen.findByText(/^Leave 9:45/)).toBeOnTheScreen();
+  });
+});
+
 describe('a charging stop', () => {
   it.each([
-    { connectors: ['household', 'type2'], expectedText: 'Household plug, Type 2' },
+    { connectors: ['household', 'type2'], expectedText: 'Household plug / Type 2' },
     { connectors: [], expectedText: 'Plug unknown' },
   ])('shows "$expectedText" for connectors $connectors', async ({ connectors, expectedText }) => {
     const chargers = [createRoadCharger(30, { connectors })];

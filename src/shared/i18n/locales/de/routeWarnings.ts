@@ -9,11 +9,11 @@ export const routeWarnings: Translation<typeof source> = {
   },
   emptyOnClimb: {
     title: 'Akku könnte am Berg leer werden',
-    message: 'Er ist nach {{distance}} leer, bevor die Abfahrt ihn wieder lädt.',
+    message: 'Er ist nach {{distance}} leer, bevor er bergab wieder lädt.',
   },
   charging: {
     notFound: 'Keine Ladestation in der Nähe',
-    connectorMismatch: 'Ladestationen in der Nähe brauchen einen anderen Stecker: {{plugs}}',
+    connectorMismatch: 'Laden in der Nähe nur mit anderem Stecker: {{plugs}}',
     stopLimitExceeded: 'Mehr als {{maxStopCount}} Ladestopps nötig. Teile die Tour auf.',
     requestFailed: 'Suche nach Ladestopps fehlgeschlagen',
   },
@@ -22,6 +22,7 @@ export const routeWarnings: Translation<typeof source> = {
     selectRoute: 'Machbare Route zeigen',
     addChargingStops: 'Ladestopps einplanen',
     updateChargingStops: 'Ladestopps neu planen',
+    allowExcludedChargers: 'Alle Ladestationen zulassen',
     addAdapter: 'Ich habe einen Typ-2-Adapter',
   },
   outdated: {

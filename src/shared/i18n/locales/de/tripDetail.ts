@@ -8,6 +8,10 @@ export const tripDetail: Translation<typeof source> = {
   leave: 'Abfahrt {{time}}',
   arrive: 'Ankunft {{time}}',
   dayAndTime: '{{day}}, {{time}}',
+  pastDeparture: {
+    title: 'Zeiten und Wetter sind veraltet',
+    message: 'Geplante Abfahrt: {{day}}, {{time}}',
+  },
   waypoints: {
     origin: 'Start: {{place}}, Akku {{charge}}',
     stop: 'Stopp {{number}}: {{place}}, Akku {{charge}}',
@@ -25,14 +29,14 @@ export const tripDetail: Translation<typeof source> = {
     chargeHere: 'Hier laden',
     changeTarget: 'Ändern oder entfernen',
     useAnother: 'Andere Ladestation',
-    useAnotherOffline: 'Andere Ladestation nur online',
+    useAnotherOffline: 'Zum Wechseln online gehen',
   },
   timeline: 'Verlauf',
   keepRoute: 'Diese Route behalten',
   disclaimer:
     'Schätzungen sind Richtwerte: Tempo, Temperatur, Wind, Steigung, Fahrstil, Last, Verkehr und Akkuzustand zählen. Prüfe vor der Fahrt Reichweite, Zufahrten und Ladeoptionen.',
   export: {
-    action: 'Route exportieren',
+    action: 'Exportieren',
     failed: 'Die Route ließ sich nicht exportieren. Versuch es noch einmal.',
   },
 };

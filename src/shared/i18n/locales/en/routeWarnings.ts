@@ -20,6 +20,7 @@ export const routeWarnings = {
     selectRoute: 'Show a route that works',
     addChargingStops: 'Add charging stops',
     updateChargingStops: 'Update charging stops',
+    allowExcludedChargers: 'Allow skipped chargers',
     addAdapter: 'I carry a Type 2 adapter',
   },
   outdated: {

@@ -5,6 +5,10 @@ export const tripDetail = {
   leave: 'Leave {{time}}',
   arrive: 'Arrive {{time}}',
   dayAndTime: '{{day}}, {{time}}',
+  pastDeparture: {
+    title: 'Times and weather are out of date',
+    message: 'They are for leaving {{day}} at {{time}}.',
+  },
   waypoints: {
     origin: 'Start: {{place}}, battery {{charge}}',
     stop: 'Stop {{number}}: {{place}}, battery {{charge}}',

@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type { routeWarnings as source } from '../en/routeWarnings';
 
 export const routeWarnings: Translation<typeof source> = {
-  belowReserve: 'Llegas con {{arrival}}, reserva {{reserve}}',
+  belowReserve: 'Llegas con un {{arrival}}, reserva del {{reserve}}',
   outOfRange: {
     title: '{{stop}} queda fuera de alcance',
     shortfall: 'Falta un {{shortfall}}',
@@ -18,10 +18,11 @@ export const routeWarnings: Translation<typeof source> = {
     requestFailed: 'No se pudieron buscar cargadores',
   },
   fixes: {
-    raiseStartCharge: 'Salir con {{charge}}',
+    raiseStartCharge: 'Salir con un {{charge}}',
     selectRoute: 'Ver una ruta viable',
     addChargingStops: 'Añadir paradas de carga',
     updateChargingStops: 'Actualizar paradas de carga',
+    allowExcludedChargers: 'Permitir cargadores descartados',
     addAdapter: 'Llevo un adaptador Tipo 2',
   },
   outdated: {

@@ -8,6 +8,10 @@ export const tripDetail: Translation<typeof source> = {
   leave: 'Salida {{time}}',
   arrive: 'Llegada {{time}}',
   dayAndTime: '{{day}}, {{time}}',
+  pastDeparture: {
+    title: 'Horario y previsión desactualizados',
+    message: 'Salida prevista: {{day}}, {{time}}',
+  },
   waypoints: {
     origin: 'Salida: {{place}}, batería {{charge}}',
     stop: 'Parada {{number}}: {{place}}, batería {{charge}}',
@@ -32,7 +36,7 @@ export const tripDetail: Translation<typeof source> = {
   disclaimer:
     'Las estimaciones son orientativas: influyen velocidad, temperatura, viento, desnivel, conducción, peso, tráfico y estado de la batería. Comprueba autonomía, accesos y puntos de carga antes de salir.',
   export: {
-    action: 'Exportar ruta',
+    action: 'Exportar',
     failed: 'No se pudo exportar la ruta. Inténtalo de nuevo.',
   },
 };

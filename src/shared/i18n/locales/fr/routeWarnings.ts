@@ -22,6 +22,7 @@ export const routeWarnings: Translation<typeof source> = {
     selectRoute: 'Voir un itinéraire faisable',
     addChargingStops: 'Ajouter des recharges',
     updateChargingStops: 'Recalculer les recharges',
+    allowExcludedChargers: 'Rétablir les bornes exclues',
     addAdapter: 'J’ai un adaptateur Type 2',
   },
   outdated: {

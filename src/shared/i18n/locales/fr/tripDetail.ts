@@ -8,6 +8,10 @@ export const tripDetail: Translation<typeof source> = {
   leave: 'Départ {{time}}',
   arrive: 'Arrivée {{time}}',
   dayAndTime: '{{day}}, {{time}}',
+  pastDeparture: {
+    title: 'Horaires et météo ne sont plus à jour',
+    message: 'Départ prévu : {{day}}, {{time}}',
+  },
   waypoints: {
     origin: 'Départ : {{place}}, batterie {{charge}}',
     stop: 'Étape {{number}} : {{place}}, batterie {{charge}}',
@@ -25,14 +29,14 @@ export const tripDetail: Translation<typeof source> = {
     chargeHere: 'Recharger ici',
     changeTarget: 'Modifier ou retirer',
     useAnother: 'Choisir une autre borne',
-    useAnotherOffline: 'Changer de borne nécessite une connexion',
+    useAnotherOffline: 'Passez en ligne pour changer de borne',
   },
   timeline: 'Déroulé',
   keepRoute: 'Garder cet itinéraire',
   disclaimer:
     'Estimations indicatives : vitesse, température, vent, relief, conduite, chargement, trafic et état de la batterie comptent. Vérifiez autonomie, accès aux routes et recharge avant de partir.',
   export: {
-    action: 'Exporter le tracé',
-    failed: 'Impossible d’exporter le tracé. Réessayez.',
+    action: 'Exporter',
+    failed: 'Impossible d’exporter l’itinéraire. Réessayez.',
   },
 };

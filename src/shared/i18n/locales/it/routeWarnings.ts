@@ -23,6 +23,7 @@ export const routeWarnings: Translation<typeof source> = {
     selectRoute: 'Mostra un percorso fattibile',
     addChargingStops: 'Aggiungi soste di ricarica',
     updateChargingStops: 'Aggiorna le soste di ricarica',
+    allowExcludedChargers: 'Ripristina le colonnine escluse',
     addAdapter: 'Ho un adattatore Tipo 2',
   },
   outdated: {

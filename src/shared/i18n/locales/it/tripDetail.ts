@@ -8,6 +8,10 @@ export const tripDetail: Translation<typeof source> = {
   leave: 'Partenza {{time}}',
   arrive: 'Arrivo {{time}}',
   dayAndTime: '{{day}}, {{time}}',
+  pastDeparture: {
+    title: 'Orari e meteo non aggiornati',
+    message: 'Partenza prevista: {{day}}, {{time}}',
+  },
   waypoints: {
     origin: 'Partenza: {{place}}, batteria {{charge}}',
     stop: 'Tappa {{number}}: {{place}}, batteria {{charge}}',
@@ -32,7 +36,7 @@ export const tripDetail: Translation<typeof source> = {
   disclaimer:
     'Le stime sono indicative: incidono velocità, temperatura, vento, dislivello, stile di guida, carico, traffico e stato della batteria. Verifica autonomia, accesso alle strade e ricarica prima di partire.',
   export: {
-    action: 'Esporta percorso',
+    action: 'Esporta',
     failed: 'Impossibile esportare il percorso. Riprova.',
   },
 };

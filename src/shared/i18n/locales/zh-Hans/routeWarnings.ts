@@ -22,6 +22,7 @@ export const routeWarnings: Translation<typeof source> = {
     selectRoute: '查看可行路线',
     addChargingStops: '添加充电停靠点',
     updateChargingStops: '更新充电停靠点',
+    allowExcludedChargers: '恢复已跳过的充电站',
     addAdapter: '我带了 Type 2 转接头',
   },
   outdated: {

@@ -8,6 +8,10 @@ export const tripDetail: Translation<typeof source> = {
   leave: '{{time}} 出发',
   arrive: '{{time}} 到达',
   dayAndTime: '{{day}} {{time}}',
+  pastDeparture: {
+    title: '时间和天气信息已过期',
+    message: '原定{{day}} {{time}} 出发。',
+  },
   waypoints: {
     origin: '起点：{{place}}，电量 {{charge}}',
     stop: '途经点 {{number}}：{{place}}，电量 {{charge}}',
@@ -29,7 +33,7 @@ export const tripDetail: Translation<typeof source> = {
   timeline: '时间线',
   keepRoute: '保留此路线',
   disclaimer:
-    '估算仅供参考：速度、气温、风、海拔、骑行风格、载重、路况和电池状况都会影响实际能耗。出发前请确认续航、道路通行条件和充电方式。',
+    '估算仅供参考：速度、气温、风、海拔、骑行风格、载重、路况和电池状况都会影响能耗。出发前请确认续航、道路通行和充电条件。',
   export: {
     action: '导出路线',
     failed: '无法导出路线，请重试。',
