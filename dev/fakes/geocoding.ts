@@ -1,4 +1,5 @@
 import { type GeocodingApi, getDistanceM, type Place } from '@arrivolt/core';
+import { sortBy } from 'es-toolkit/array';
 
 import { type DemoPlace, demoRegion } from '../demo-region';
 import { findNearestPlace } from './nearestPlace';
@@ -36,13 +37,8 @@ export const fakeGeocodingProvider: GeocodingApi = {
     const getBiasRank = (place: DemoPlace): number =>
       locationBias ? getDistanceM(locationBias, place) : place.labelRank;
 
-    return demoRegion.places
-      .filter((place) => matchesQuery(place, queryWords))
-      .sort(
-        (a, b) =>
-          getMatchRank(a, queryWords) - getMatchRank(b, queryWords) ||
-          getBiasRank(a) - getBiasRank(b)
-      )
+    const matches = demoRegion.places.filter((place) => matchesQuery(place, queryWords));
+    return sortBy(matches, [(place) => getMatchRank(place, queryWords), getBiasRank])
       .slice(0, MAX_RESULT_COUNT)
       .map(toPlace);
   },

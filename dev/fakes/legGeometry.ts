@@ -6,6 +6,7 @@ import {
   type RouteLeg,
   type RouteSection,
 } from '@arrivolt/core';
+import { sumBy } from 'es-toolkit/math';
 
 import { getConsecutivePairs } from '../../functions/src/providers/consecutivePairs';
 import { getTotals } from '../../functions/src/providers/routeAssembly';
@@ -21,9 +22,7 @@ export interface Segment {
 }
 
 function getLengthM(coordinates: Coordinate[]): number {
-  return Math.round(
-    getConsecutivePairs(coordinates).reduce((totalM, pair) => totalM + getDistanceM(...pair), 0)
-  );
+  return Math.round(sumBy(getConsecutivePairs(coordinates), (pair) => getDistanceM(...pair)));
 }
 
 export function toSection(

@@ -1,4 +1,5 @@
 import { type Coordinate, getDistanceM } from '@arrivolt/core';
+import { minBy } from 'es-toolkit/array';
 
 import { type DemoPlace, demoRegion } from '../demo-region';
 
@@ -7,8 +8,6 @@ const MAX_SNAP_DISTANCE_M = 10_000;
 
 /** Returns null outside the demo region. */
 export function findNearestPlace(point: Coordinate): DemoPlace | null {
-  const [nearestPlace] = demoRegion.places
-    .filter((place) => getDistanceM(point, place) <= MAX_SNAP_DISTANCE_M)
-    .sort((a, b) => getDistanceM(point, a) - getDistanceM(point, b));
-  return nearestPlace ?? null;
+  const place = minBy(demoRegion.places, (candidate) => getDistanceM(point, candidate));
+  return place && getDistanceM(point, place) <= MAX_SNAP_DISTANCE_M ? place : null;
 }

@@ -1,6 +1,7 @@
 import { ApiError, type Coordinate, type RouteRequest } from '@arrivolt/core';
 
 import { getConsecutivePairs } from '../../functions/src/providers/consecutivePairs';
+import { createNoRoadError } from '../../functions/src/providers/noRoadError';
 import type { RoutingProvider } from '../../functions/src/providers/providers';
 import { assembleRoutes, type LegAlternatives } from '../../functions/src/providers/routeAssembly';
 import type { DemoPlace } from '../demo-region';
@@ -27,9 +28,8 @@ function findLegAlternatives(
 ): LegAlternatives {
   const fromPlace = findNearestPlace(from);
   const toPlace = findNearestPlace(to);
-  if (!fromPlace || !toPlace) {
-    throw new ApiError('noRoadNearby', `Leg ${legIndex} leaves the demo region`, { legIndex });
-  }
+  if (!fromPlace) throw createNoRoadError(legIndex, 'start');
+  if (!toPlace) throw createNoRoadError(legIndex, 'end');
   if (fromPlace === toPlace) {
     return [createLeg([createLocalSegment(fromPlace, from, to)], request.topSpeedKmh)];
   }

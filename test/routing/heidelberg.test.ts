@@ -8,6 +8,7 @@ import { PLACES } from './support/places';
 import { MOPED, MOTORCYCLE, planWithProviders } from './support/planning';
 import { getRegionPath, startRouter } from './support/router';
 
+const POINT_OUTSIDE_REGION = { lat: 49.6, lng: 8.9 };
 const { bruchhausen, dossenheim, friedrichsfeld, oftersheim, peterstal, schwetzingen } = PLACES;
 
 let router;
@@ -101,11 +102,15 @@ it('does not count elevation noise on a flat road as climb', async () => {
 });
 
 it('rejects a stop far from any road with noRoadNearby and its leg', async () => {
-  const pointOutsideRegion = { lat: 49.6, lng: 8.9 };
-
-  const plan = planRoutes([dossenheim, schwetzingen, pointOutsideRegion, dossenheim]);
+  const plan = planRoutes([dossenheim, schwetzingen, POINT_OUTSIDE_REGION, dossenheim]);
 
   await expect(plan).rejects.toMatchObject({ code: 'noRoadNearby', legIndex: 1 });
+});
+
+it.each([0, 1])('names waypoint %i of the first leg when it has no road', async (waypointIndex) => {
+  const waypoints = [dossenheim, schwetzingen].with(waypointIndex, POINT_OUTSIDE_REGION);
+
+  await expect(planRoutes(waypoints)).rejects.toMatchObject({ waypointIndex });
 });
 
 it('adds a real charging station to a trip that is otherwise out of range', async () => {

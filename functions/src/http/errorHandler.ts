@@ -36,11 +36,12 @@ export function handleError(
   response: Response,
   _next: NextFunction
 ): void {
-  const { code, message, legIndex } =
+  const { code, message, legIndex, waypointIndex } =
     error instanceof ApiError ? error : new ApiError('internalError', 'Unexpected server error');
   const status = HTTP_STATUS_BY_CODE[code];
 
-  if (status >= 500)
+  if (status >= 500) {
     logger.write({ severity: 'ERROR', path: request.path, ...describeError(error) });
-  response.status(status).json({ error: { code, message, legIndex } });
+  }
+  response.status(status).json({ error: { code, message, legIndex, waypointIndex } });
 }

@@ -5,6 +5,7 @@ import {
   type Route,
   type RouteLeg,
 } from '@arrivolt/core';
+import { sumBy } from 'es-toolkit/math';
 
 /** The candidates for one pair of waypoints, the router's preferred one first. */
 export type LegAlternatives = [RouteLeg, ...RouteLeg[]];
@@ -13,8 +14,8 @@ type Totals = Pick<Route, 'distanceM' | 'durationS'>;
 
 export function getTotals(parts: Totals[]): Totals {
   return {
-    distanceM: parts.reduce((totalM, part) => totalM + part.distanceM, 0),
-    durationS: parts.reduce((totalS, part) => totalS + part.durationS, 0),
+    distanceM: sumBy(parts, (part) => part.distanceM),
+    durationS: sumBy(parts, (part) => part.durationS),
   };
 }
 

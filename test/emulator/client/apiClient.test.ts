@@ -17,7 +17,7 @@ it('resolves to the parsed response', async () => {
   expect(places).toMatchObject([{ label: 'Lazise' }]);
 });
 
-it('rejects with the code and legIndex of an error response', async () => {
+it('rejects with the code and the indexes of an error response', async () => {
   const routes = createClient().fetchRoutes({
     waypoints: [VERONA, POINT_WITHOUT_ROAD],
     avoidHighways: true,
@@ -25,7 +25,11 @@ it('rejects with the code and legIndex of an error response', async () => {
     topSpeedKmh: 45,
   });
 
-  await expect(routes).rejects.toMatchObject({ code: 'noRoadNearby', legIndex: 0 });
+  await expect(routes).rejects.toMatchObject({
+    code: 'noRoadNearby',
+    legIndex: 0,
+    waypointIndex: 1,
+  });
 });
 
 it('counts the wait for the token towards the timeout', async () => {

@@ -1,7 +1,7 @@
 import type { Weather, WeatherRequest } from '@arrivolt/core';
+import { chunk } from 'es-toolkit/array';
 import { z } from 'zod';
 
-import { splitIntoChunks } from '../chunks';
 import { formatDegrees } from '../degrees';
 import type { WeatherProvider } from '../providers';
 import { createUpstreamClient, parseUpstreamResponse } from '../upstream';
@@ -73,7 +73,7 @@ export function createOpenMeteoProvider(baseUrl: string): WeatherProvider {
 
   return {
     async fetchWeather({ points }) {
-      const batches = splitIntoChunks(points, BATCH_SIZE);
+      const batches = chunk(points, BATCH_SIZE);
       const weatherByBatch = await Promise.all(batches.map(fetchBatch));
       return weatherByBatch.flat();
     },

@@ -7,9 +7,9 @@ import {
   simplifyPath,
 } from '@arrivolt/core';
 import CheapRuler from 'cheap-ruler';
+import { chunk } from 'es-toolkit/array';
 import { z } from 'zod';
 
-import { splitIntoChunks } from '../chunks';
 import { formatDegrees } from '../degrees';
 
 /** Below UPSTREAM_TIMEOUT_MS, so that Overpass stops a query that nobody waits for. */
@@ -44,8 +44,8 @@ function getPaddedBounds(path: Coordinate[], paddingM: number): number[] {
 
 /** Interpolates only numbers. Filtering by bounding box first halves the cost of a long route. */
 export function createStationQuery({ polyline, withinM }: ChargersRequest): string {
-  const path = splitIntoChunks(parsePath(polyline), PATH_CHUNK_SIZE).flatMap((chunk) =>
-    simplifyPath(chunk, PATH_TOLERANCE_M)
+  const path = chunk(parsePath(polyline), PATH_CHUNK_SIZE).flatMap((points) =>
+    simplifyPath(points, PATH_TOLERANCE_M)
   );
   const bounds = getPaddedBounds(path, withinM).map(formatDegrees);
   const line = path.flatMap(({ lat, lng }) => [lat, lng]).map(formatDegrees);

@@ -1,4 +1,5 @@
 import type { Coordinate, GeocodingApi, Language, Place } from '@arrivolt/core';
+import { uniqBy } from 'es-toolkit/array';
 import { z } from 'zod';
 
 import { formatDegrees } from '../degrees';
@@ -15,14 +16,7 @@ function toPositionQuery({ lat, lng }: Coordinate): Record<string, string> {
 
 /** Photon returns a city once for each of its boundaries, and a street once for each way. */
 function removeDuplicates(places: Place[]): Place[] {
-  return places.filter(
-    (place) =>
-      place ===
-      places.find(
-        ({ label, secondaryLabel }) =>
-          label === place.label && secondaryLabel === place.secondaryLabel
-      )
-  );
+  return uniqBy(places, ({ label, secondaryLabel }) => `${label}\n${secondaryLabel}`);
 }
 
 export function createPhotonProvider(baseUrl: string): GeocodingApi {

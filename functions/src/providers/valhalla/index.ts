@@ -2,6 +2,7 @@ import { ApiError, type Coordinate, type RouteRequest } from '@arrivolt/core';
 import { z } from 'zod';
 
 import { getConsecutivePairs } from '../consecutivePairs';
+import { createNoRoadError } from '../noRoadError';
 import type { RoutingProvider } from '../providers';
 import { assembleRoutes, type LegAlternatives } from '../routeAssembly';
 import {
@@ -16,7 +17,7 @@ import {
   toLocation,
   WIDE_SNAP_OPTIONS,
 } from './routeQuery';
-import { parseRouteResponse, toRouteLeg } from './routeResponse';
+import { isNoRoadResponse, parseRouteResponse, toRouteLeg } from './routeResponse';
 
 export function createValhallaProvider(baseUrl: string): RoutingProvider {
   const fetchUpstream = createUpstreamClient('Valhalla', baseUrl);
@@ -39,11 +40,17 @@ export function createValhallaProvider(baseUrl: string): RoutingProvider {
       createRouteQuery(endpoints, request),
       createRouteQuery(endpoints, request, WIDE_SNAP_OPTIONS),
     ];
-    // The two attempts share one timeout.
+    // All the requests of a leg share one timeout.
     const signal = AbortSignal.timeout(UPSTREAM_TIMEOUT_MS);
 
     for (const query of queries) {
       const response = await postQuery('/route', query, signal);
+      if (isNoRoadResponse(response)) {
+        // Valhalla does not name the location, so a route from the start to itself tests that end.
+        const startQuery = createRouteQuery([endpoints[0], endpoints[0]], request);
+        const startResponse = await postQuery('/route', startQuery, signal);
+        throw createNoRoadError(legIndex, isNoRoadResponse(startResponse) ? 'start' : 'end');
+      }
       const [firstLeg, ...otherLegs] = parseRouteResponse(response, legIndex)
         .filter((leg) => !(leg.summary.has_highway && shouldAvoidMotorways(request)))
         .map(toRouteLeg);

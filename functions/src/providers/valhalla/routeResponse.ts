@@ -1,10 +1,4 @@
-import {
-  ApiError,
-  type ApiErrorCode,
-  decodePolyline,
-  encodePolyline,
-  type RouteLeg,
-} from '@arrivolt/core';
+import { ApiError, decodePolyline, encodePolyline, type RouteLeg } from '@arrivolt/core';
 import { z } from 'zod';
 
 import { parseUpstreamResponse, type UpstreamResponse } from '../upstream';
@@ -15,10 +9,8 @@ const MIN_ELEVATION_M = -450;
 
 /** 170: disconnected regions; 442: no path. */
 const NO_PATH_ERROR_CODES = [170, 442];
-const API_CODE_BY_ERROR_CODE: Record<number, ApiErrorCode> = {
-  154: 'routeTooLong',
-  171: 'noRoadNearby',
-};
+const DISTANCE_LIMIT_ERROR_CODE = 154;
+const NO_ROAD_ERROR_CODE = 171;
 
 /** `length` is in km and `time` in s. */
 const extentSchema = z.object({ length: z.number(), time: z.number() });
@@ -67,9 +59,17 @@ export function toRouteLeg(leg: ValhallaLeg): RouteLeg {
   };
 }
 
+function getErrorCode(response: UpstreamResponse): number | undefined {
+  return errorSchema.safeParse(response.json).data?.error_code;
+}
+
+export function isNoRoadResponse(response: UpstreamResponse): boolean {
+  return getErrorCode(response) === NO_ROAD_ERROR_CODE;
+}
+
 /** Returns the route's leg followed by each alternate's, or no leg if there is no path. */
 export function parseRouteResponse(response: UpstreamResponse, legIndex: number): ValhallaLeg[] {
-  const errorCode = errorSchema.safeParse(response.json).data?.error_code;
+  const errorCode = getErrorCode(response);
   if (errorCode === undefined) {
     const route = parseUpstreamResponse(response, responseSchema);
     return [route, ...route.alternates].map(({ trip }) => trip.legs[0]);
@@ -77,8 +77,7 @@ export function parseRouteResponse(response: UpstreamResponse, legIndex: number)
   if (NO_PATH_ERROR_CODES.includes(errorCode)) return [];
 
   const message = `Valhalla rejected leg ${legIndex} with error_code ${errorCode}`;
-  const apiCode = API_CODE_BY_ERROR_CODE[errorCode];
-  throw apiCode
-    ? new ApiError(apiCode, message, { legIndex })
+  throw errorCode === DISTANCE_LIMIT_ERROR_CODE
+    ? new ApiError('routeTooLong', message, { legIndex })
     : new ApiError('upstreamError', message);
 }

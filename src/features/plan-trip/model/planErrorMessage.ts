@@ -1,44 +1,27 @@
 import type { ApiError, Waypoint } from '@arrivolt/core';
 import type { TFunction } from 'i18next';
 
-function getLegErrorMessage(
-  { code, legIndex }: ApiError,
+export function getPlanErrorMessage(
+  { code, legIndex = 0, waypointIndex = 0 }: ApiError,
   waypoints: Waypoint[],
   t: TFunction
-): string | null {
-  if (legIndex === undefined) return null;
-  const [from, to] = waypoints.slice(legIndex).map((waypoint) => waypoint.label);
-  if (from === undefined || to === undefined) return null;
+): string {
+  const labels = waypoints.map((waypoint) => waypoint.label);
+  const [from = '', to = ''] = labels.slice(legIndex);
 
   switch (code) {
     case 'noRoute':
-      return t('planning.error.noRoute', { from, to });
     case 'routeTooLong':
-      return t('planning.error.routeTooLong', { from, to });
+      return t(`planning.error.${code}`, { from, to });
     case 'noRoadNearby':
-      // `legIndex` is the first leg that failed, so on a later leg its start is known to be good.
-      return legIndex === 0
-        ? t('planning.error.noRoadNearEither', { from, to })
-        : t('planning.error.noRoadNearStop', { stop: to });
-    default:
-      return null;
-  }
-}
-
-function getServiceErrorMessage({ code }: ApiError, t: TFunction): string {
-  switch (code) {
+      return t('planning.error.noRoadNearby', { place: labels[waypointIndex] ?? '' });
     case 'timeout':
     case 'upstreamTimeout':
       return t('planning.error.timeout');
     case 'networkError':
-      return t('planning.error.networkError');
     case 'rateLimited':
-      return t('planning.error.rateLimited');
+      return t(`planning.error.${code}`);
     default:
       return t('planning.error.serviceError');
   }
-}
-
-export function getPlanErrorMessage(error: ApiError, waypoints: Waypoint[], t: TFunction): string {
-  return getLegErrorMessage(error, waypoints, t) ?? getServiceErrorMessage(error, t);
 }

@@ -30,9 +30,7 @@ export const planning: Translation<typeof source> = {
     noRoute: 'Von {{from}} nach {{to}} führt keine Straße, die dein Fahrzeug nutzen darf.',
     routeTooLong:
       'Zwischen {{from}} und {{to}} wird die Tour zu lang. Teile sie in kürzere Abschnitte.',
-    noRoadNearEither:
-      '{{from}} oder {{to}} liegt zu weit von einer Straße entfernt. Wähle einen Ort näher an einer Straße.',
-    noRoadNearStop:
-      '{{stop}} liegt zu weit von einer Straße entfernt. Wähle einen Ort näher an einer Straße.',
+    noRoadNearby:
+      '{{place}} liegt zu weit von einer Straße entfernt. Wähle einen Ort näher an einer Straße.',
   },
 };

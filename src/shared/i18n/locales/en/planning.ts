@@ -27,7 +27,6 @@ export const planning = {
     noRoute: 'No road that your vehicle may use leads from {{from}} to {{to}}.',
     routeTooLong:
       'The trip gets too long between {{from}} and {{to}}. Split it into shorter parts.',
-    noRoadNearEither: '{{from}} or {{to}} is too far from a road. Choose a place closer to one.',
-    noRoadNearStop: '{{stop}} is too far from a road. Choose a place closer to one.',
+    noRoadNearby: '{{place}} is too far from a road. Choose a place closer to one.',
   },
 } as const;

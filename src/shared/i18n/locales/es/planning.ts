@@ -30,8 +30,6 @@ export const planning: Translation<typeof source> = {
     noRoute: 'Ninguna vía apta para tu vehículo lleva de {{from}} a {{to}}.',
     routeTooLong:
       'El viaje se alarga demasiado entre {{from}} y {{to}}. Divídelo en tramos más cortos.',
-    noRoadNearEither:
-      '{{from}} o {{to}} está demasiado lejos de una vía. Elige un lugar más cercano.',
-    noRoadNearStop: '{{stop}} está demasiado lejos de una vía. Elige un lugar más cercano.',
+    noRoadNearby: '{{place}} está demasiado lejos de una carretera. Elige un lugar más accesible.',
   },
 };

@@ -30,8 +30,6 @@ export const planning: Translation<typeof source> = {
     noRoute: 'Aucune route ouverte à votre véhicule ne relie {{from}} à {{to}}.',
     routeTooLong:
       'Le trajet devient trop long entre {{from}} et {{to}}. Divisez-le en parties plus courtes.',
-    noRoadNearEither:
-      '{{from}} ou {{to}} est trop loin d’une route. Choisissez un lieu plus proche.',
-    noRoadNearStop: '{{stop}} est trop loin d’une route. Choisissez un lieu plus proche.',
+    noRoadNearby: '{{place}} est trop loin d’une route. Choisissez un lieu plus accessible.',
   },
 };

@@ -30,8 +30,6 @@ export const planning: Translation<typeof source> = {
     noRoute: 'Nessuna strada adatta al tuo veicolo porta da {{from}} a {{to}}.',
     routeTooLong:
       'Il viaggio diventa troppo lungo tra {{from}} e {{to}}. Dividilo in tratti più brevi.',
-    noRoadNearEither:
-      '{{from}} o {{to}} è troppo lontano da una strada. Scegli un luogo più vicino.',
-    noRoadNearStop: '{{stop}} è troppo lontano da una strada. Scegli un luogo più vicino.',
+    noRoadNearby: 'Non ci sono strade vicino a {{place}}. Scegli un punto più vicino a una strada.',
   },
 };

@@ -29,7 +29,6 @@ export const planning: Translation<typeof source> = {
     serviceError: '路线服务出现问题，请稍后再试。',
     noRoute: '从{{from}}到{{to}}没有你的车辆可通行的道路。',
     routeTooLong: '{{from}}到{{to}}之间的行程过长，请拆分成较短的路段。',
-    noRoadNearEither: '{{from}}或{{to}}离道路太远，请选择靠近道路的地点。',
-    noRoadNearStop: '{{stop}}离道路太远，请选择靠近道路的地点。',
+    noRoadNearby: '{{place}}离道路太远，请选择靠近道路的地点。',
   },
 };
