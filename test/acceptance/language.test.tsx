@@ -11,7 +11,7 @@ const SCREENS = [
   ['Place Search', 'Planer', ['Stopp hinzufügen'], 'Ort finden'],
   ['Map Picker', 'Planer', ['Stopp hinzufügen', 'Auf der Karte'], 'Diesen Ort wählen'],
   ['Route Results', 'Planer', ['Planen'], 'Akku und Höhe'],
-  ['Trip Detail', 'Planer', ['Planen', 'Route wählen'], 'Route exportieren'],
+  ['Trip Detail', 'Planer', ['Planen', 'Route wählen'], 'Exportieren'],
   ['Log Ride', 'Planer', ['Planen', 'Route wählen', 'Fahrt erfassen'], 'Bei der Ankunft'],
   ['Saved Trips', 'Touren', [], 'Bereit zum Planen'],
   ['Garage', 'Garage', [], 'Aktiv · Eigener Roller'],

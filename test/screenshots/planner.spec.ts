@@ -124,6 +124,7 @@ defineScenario('Planner with a saved trip', async ({ page, t, launchApp, capture
 
   await openTab(page, t('common.tabs.Trips'));
   await getVisibleText(page, 'Old commute').tap();
+  await tapButton(page, t('savedTrips.replaceDraft.confirm'));
   await getVisibleText(page, t('planner.vehicle.deletedTitle')).waitFor();
   await captureScreen('planner-deleted-vehicle');
 

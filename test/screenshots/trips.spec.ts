@@ -68,7 +68,11 @@ defineScenario('saved trips', async ({ page, t, launchApp, captureScreen }) => {
     }),
   ]);
   const syncedTrip = createPastTrip(9, 'Sirmione', ['Verona', 'Valeggio sul Mincio', 'Sirmione']);
-  await launchApp({ ...data, trips: [...data.trips, syncedTrip] });
+  await launchApp({
+    ...data,
+    trips: [...data.trips, syncedTrip],
+    storageEntries: [...data.storageEntries, ...createDraftEntries()],
+  });
   await openTab(page, t('common.tabs.Trips'));
   await captureScreen('saved-trips-list');
 
@@ -82,6 +86,8 @@ defineScenario('saved trips', async ({ page, t, launchApp, captureScreen }) => {
   await page.context().setOffline(false);
 
   await getTripCard(page, LONG_TRIP_NAME).tap();
+  await captureScreen('saved-trips-replace-draft');
+  await tapButton(page, t('savedTrips.replaceDraft.confirm'));
   await page.getByRole('radio', { name: 'Daily scooter' }).tap();
   await openTripDetail(page, LONG_TRIP_NAME, t);
   await captureScreen('trip-detail-outdated');
