@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 
 import { useFormatter } from '@/entities/preferences';
 import { getSelectedRoute, setChargeTarget } from '@/entities/trip';
+import { useHasLargeText } from '@/shared/lib';
 import { Icon, Text } from '@/shared/ui';
 
 import { getChargeOptions } from '../../model/chargeOptions';
@@ -15,6 +16,7 @@ import type { WaypointProps } from './WaypointHeader';
 export function ChargeOptions({ entry, results }: WaypointProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDuration, formatPercent } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const { waypoint, batteryPct } = entry;
   if (waypoint.chargeTargetPct === null) return null;
 
@@ -52,7 +54,11 @@ export function ChargeOptions({ entry, results }: WaypointProps): ReactElement |
               color="success"
             />
             <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-              <Text variant={variant} color="success" className="grow basis-[55%]">
+              <Text
+                variant={variant}
+                color="success"
+                className={hasLargeText ? 'w-full' : 'flex-1'}
+              >
                 {label}
               </Text>
               <Text variant={variant} color="success">
