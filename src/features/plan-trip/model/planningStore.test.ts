@@ -116,6 +116,15 @@ it.each([
   }
 );
 
+it('sends a new request for a plan that follows a timeout', async () => {
+  const faults = { fetchRoutes: { delayMs: 9000, errorCode: 'upstreamError' } };
+  await startPlan({ faults, elapsedMs: 15_000 });
+
+  await startPlan();
+
+  expect(getResults().routes).toHaveLength(3);
+});
+
 it('completes the plan when the charger lookup times out', async () => {
   setAutoCharge(true);
   const faults = { fetchChargers: { delayMs: 15_000, errorCode: 'upstreamTimeout' } };

@@ -57,6 +57,8 @@ export async function runPlanning({ api, crashReporter }: AppDependencies): Prom
     setPlanningState(IDLE_STATE);
   } catch (cause) {
     if (signal.aborted) return;
+    // After a timeout, Retry would otherwise join the request that is still in flight.
+    controller.abort();
     const isApiError = cause instanceof ApiError;
     if (!isApiError) crashReporter.reportError(cause);
     const error = isApiError ? cause : new ApiError('internalError', 'planTrip failed', { cause });
