@@ -3,20 +3,26 @@ import type { MapMarker } from './mapViewProps';
 import { getMarkerFrame } from './markerFrame';
 import type { Point } from './mercator';
 
-/** Between centres. At this distance, the outlines of two threshold markers touch. */
-const MIN_MARKER_SPACING = 17;
+/** Two outlines may overlap. */
+const OUTLINE_WIDTH = 2;
 
-function getMarkerCenter(marker: MapMarker, { getScreenPoint }: Viewport): Point {
-  const { x, y } = getScreenPoint(marker.coordinate);
-  const { top, height } = getMarkerFrame(marker);
-  return { x, y: y + top + height / 2 };
+/** Returns the disc of a marker, or the head of a pin, on the screen. */
+function getMarkerCircle(marker: MapMarker, viewport: Viewport): Point & { radius: number } {
+  const { x, y } = viewport.getScreenPoint(marker.coordinate);
+  const { top, width, height } = getMarkerFrame(marker);
+  const radius = Math.min(width, height) / 2;
+  return { x, y: y + top + radius, radius };
 }
 
-function areColliding(first: MapMarker, second: MapMarker, viewport: Viewport): boolean {
-  const firstCenter = getMarkerCenter(first, viewport);
-  const secondCenter = getMarkerCenter(second, viewport);
-  const spacing = Math.hypot(firstCenter.x - secondCenter.x, firstCenter.y - secondCenter.y);
-  return spacing < MIN_MARKER_SPACING;
+function areColliding(
+  firstMarker: MapMarker,
+  secondMarker: MapMarker,
+  viewport: Viewport
+): boolean {
+  const first = getMarkerCircle(firstMarker, viewport);
+  const second = getMarkerCircle(secondMarker, viewport);
+  const centerDistance = Math.hypot(first.x - second.x, first.y - second.y);
+  return centerDistance < first.radius + second.radius - OUTLINE_WIDTH;
 }
 
 /**

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { createVehicle } from '../../../../test/factories/vehicle';
@@ -103,6 +104,17 @@ describe('the proposal', () => {
       expect(await findStoredRange()).toHaveTextContent(expectedRange);
     }
   );
+
+  it('stores the new range on Retry after a failed write', async () => {
+    await renderLogRide([0, 20]);
+    await submitArrival('30');
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await pressButton('Update');
+
+    await pressButton('Retry');
+
+    expect(await findStoredRange()).toHaveTextContent(/33 km/);
+  });
 
   it('returns to results that are out of date after the update', async () => {
     await renderLogRide([0, 20]);

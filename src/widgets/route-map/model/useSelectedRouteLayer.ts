@@ -19,7 +19,7 @@ interface MapLayer {
   markers: MapMarker[];
 }
 
-/** Returns the lines of `route`, coloured by battery, and the marks on them. */
+/** Returns the lines of `route`, coloured by battery, and the markers on them. */
 export function useSelectedRouteLayer(
   route: RouteOption | undefined,
   settings: BatterySettings | undefined,

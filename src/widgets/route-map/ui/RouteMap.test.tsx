@@ -37,7 +37,7 @@ it('marks where the reserve is reached and where the battery is empty', async ()
   expect(screen.getByLabelText('Battery empty after 40.0 km')).toBeOnTheScreen();
 });
 
-it('has no reserve mark for a reserve of 0', async () => {
+it('has no reserve marker for a reserve of 0', async () => {
   const batterySettings = { ...SETTINGS, reservePct: 0 };
 
   await renderAsync(createMap(await planRoadRoute([0, 50]), { batterySettings }));
