@@ -20,10 +20,6 @@ async function openPlanner(page, placeNames) {
   await waitForSheet(page);
 }
 
-function getRouteTabs(page) {
-  return page.getByRole('tab', { name: /^Route \d/ });
-}
-
 test('plans Verona, Lazise and Riva del Garda from search, with three alternatives', async ({
   page,
 }) => {
@@ -38,7 +34,7 @@ test('plans Verona, Lazise and Riva del Garda from search, with three alternativ
   await choosePlace(page, 'Riva del Garda');
   await tapButton(page, 'Plan');
 
-  await expect(getRouteTabs(page)).toHaveCount(3);
+  await expect(page.getByRole('tab', { name: /^Route \d/ })).toHaveCount(3);
   await expect(getVisibleText(page, 'Arrive in Riva del Garda')).toBeVisible();
 });
 
@@ -48,7 +44,7 @@ test('check 6: dragging the second stop above the first clears the results and c
   const resultCard = page.getByRole('button', { name: /planned today/ });
   await openPlanner(page, ['Verona', 'Lazise', 'Garda']);
   await tapButton(page, 'Plan');
-  await getRouteTabs(page).first().waitFor();
+  await getButton(page, 'Select route').waitFor();
   await tapButton(page, 'Back');
   await resultCard.waitFor();
 
@@ -60,6 +56,14 @@ test('check 6: dragging the second stop above the first clears the results and c
   await tapButton(page, 'Plan');
   const { lat, lng } = getDemoPlace('Garda');
   expect((await routeRequest).postDataJSON().waypoints[1]).toEqual({ lat, lng });
+});
+
+test('drops a stop last when a fast drag skips the other rows', async ({ page }) => {
+  await openPlanner(page, ['Verona', 'Lazise', 'Garda']);
+
+  await dragByTouch(getButton(page, 'Reorder Lazise'), { deltaY: 4 * ROW_HEIGHT, stepCount: 3 });
+
+  await expect(getButton(page, 'Stop 2: Lazise')).toBeVisible();
 });
 
 test('puts a dragged stop back when it would follow the same place', async ({ page }) => {
@@ -104,6 +108,17 @@ test('scrolls the list while a dragged stop is held at its edge', async ({ page 
   });
 
   await expect(page.getByRole('button', { name: /^Stop (9|10): Salò/ })).toBeVisible();
+});
+
+test('keeps the sheet in place while another screen covers it', async ({ page }) => {
+  await openPlanner(page, ['Verona', 'Lazise']);
+  const initialBox = await getButton(page, 'Add stop').boundingBox();
+
+  await tapButton(page, 'Add stop');
+  await tapButton(page, 'Back');
+  await waitForSheet(page);
+
+  expect(await getButton(page, 'Add stop').boundingBox()).toEqual(initialBox);
 });
 
 test('replaces the chips with the sliders when the sheet is dragged up', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { getButton, getVisibleText, tapButton } from '../e2e/support/app';
 import { choosePlace } from '../e2e/support/placeSearch';
+import { waitForSheet } from '../e2e/support/sheet';
 import { dragByTouch } from '../e2e/support/touch';
 import { createDailyScooter, createDemoWaypoints } from '../factories/demoTrip';
 import { createDraftEntries } from '../support/tripEntries';
@@ -21,6 +22,7 @@ defineScenario('place search', async ({ page, t, launchApp, captureScreen }) => 
   }
 
   await launchApp(LAUNCH_OPTIONS);
+  await waitForSheet(page, t('map.resizeSheet'));
   await tapButton(page, t('planner.stop.add'));
   await captureScreen('search-first-use');
   await page.context().setOffline(true);
@@ -55,6 +57,7 @@ defineScenario('place search', async ({ page, t, launchApp, captureScreen }) => 
 defineScenario('map picker', async ({ page, t, launchApp, captureScreen }) => {
   const map = page.getByTestId('map').filter({ visible: true });
   await launchApp({ ...LAUNCH_OPTIONS, storageEntries: [] });
+  await waitForSheet(page, t('map.resizeSheet'));
   await tapButton(page, t('planner.origin.choose'));
   await tapButton(page, t('placeSearch.chooseOnMap'));
   await captureScreen('picker-empty');

@@ -32,6 +32,7 @@ export {
 export { isRequestOutdated } from './model/inputComparison';
 export { loadTrips } from './model/loadTrips';
 export { mergeRecentMatches } from './model/placeLists';
+export { applyBatteryLevels } from './model/recalculation';
 export { addRecentPlace, clearRecentPlaces, useRecentPlaces } from './model/recentPlaces';
 export {
   deleteTrip,

@@ -1,9 +1,11 @@
-const STEP_COUNT = 16;
 const STEP_INTERVAL_MS = 25;
 const HOLD_DURATION_MS = 200;
 
 /** Drags a finger from the centre of `locator`. `beforeRelease` runs while it is still down. */
-export async function dragByTouch(locator, { deltaX = 0, deltaY = 0, beforeRelease }) {
+export async function dragByTouch(
+  locator,
+  { deltaX = 0, deltaY = 0, stepCount = 16, beforeRelease }
+) {
   const page = locator.page();
   // A trial tap waits until the element has stopped moving.
   await locator.tap({ trial: true });
@@ -18,8 +20,8 @@ export async function dragByTouch(locator, { deltaX = 0, deltaY = 0, beforeRelea
 
   await dispatchTouch('touchStart', 0);
   await page.waitForTimeout(HOLD_DURATION_MS);
-  for (let step = 1; step <= STEP_COUNT; step += 1) {
-    await dispatchTouch('touchMove', step / STEP_COUNT);
+  for (let step = 1; step <= stepCount; step += 1) {
+    await dispatchTouch('touchMove', step / stepCount);
     await page.waitForTimeout(STEP_INTERVAL_MS);
   }
   await page.waitForTimeout(HOLD_DURATION_MS);

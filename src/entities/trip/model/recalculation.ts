@@ -16,9 +16,10 @@ function clearChargingFailure(route: RouteOption): RouteOption {
   return { ...route, chargingStatus: 'notNeeded', nearbyConnectors: [] };
 }
 
-/** Recalculates `results` with the start charge and the reserve of `draft`. */
-export function applyBatteryLevels(results: TripResults, draft: TripDraft): TripResults {
-  const { startChargePct, reservePct } = draft;
+export function applyBatteryLevels(
+  results: TripResults,
+  { startChargePct, reservePct }: Pick<TripDraft, 'startChargePct' | 'reservePct'>
+): TripResults {
   const request = { ...results.request, startChargePct, reservePct };
   const routes = results.routes.map((route) => recalculateRoute(route, request));
   const hasMoreCharge =

@@ -2,12 +2,22 @@ import { RESERVE_RANGE_PCT, START_CHARGE_RANGE_PCT } from '@arrivolt/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { setReservePct, setStartChargePct, useDraft } from '@/entities/trip';
 import { PercentSlider } from '@/shared/ui';
 
-export function BatterySliders(): ReactElement {
+interface BatterySlidersProps {
+  startChargePct: number;
+  reservePct: number;
+  onStartChargeChange: (startChargePct: number) => void;
+  onReserveChange: (reservePct: number) => void;
+}
+
+export function BatterySliders({
+  startChargePct,
+  reservePct,
+  onStartChargeChange,
+  onReserveChange,
+}: BatterySlidersProps): ReactElement {
   const { t } = useTranslation();
-  const { startChargePct, reservePct } = useDraft();
   return (
     <>
       <PercentSlider
@@ -15,14 +25,14 @@ export function BatterySliders(): ReactElement {
         valuePct={startChargePct}
         rangePct={START_CHARGE_RANGE_PCT}
         color="successGraphic"
-        onChange={setStartChargePct}
+        onChange={onStartChargeChange}
       />
       <PercentSlider
         label={t('planning.reserve')}
         valuePct={reservePct}
         rangePct={RESERVE_RANGE_PCT}
         color="warningGraphic"
-        onChange={setReservePct}
+        onChange={onReserveChange}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
+import { useDependencies } from '@/shared/dependencies';
 import { Banner, Chip } from '@/shared/ui';
 
 import type { LocationFailure } from '../model/currentPlace';
@@ -18,6 +18,7 @@ export function LocationFailureBanner({
   onClose,
 }: LocationFailureBannerProps): ReactElement {
   const { t } = useTranslation();
+  const { location } = useDependencies();
   return (
     <Banner
       tone="neutral"
@@ -29,7 +30,7 @@ export function LocationFailureBanner({
         <Chip
           variant="surface"
           label={t('planning.location.openSettings')}
-          onPress={() => void Linking.openSettings()}
+          onPress={() => void location.openSettings()}
         />
       ) : (
         <Chip variant="surface" icon="refresh" label={t('common.retry')} onPress={onRetry} />

@@ -23,6 +23,7 @@ it('hides what is below the screen or behind the fixed controls', () => {
 
 it.each([
   ['does not scroll when everything fits', {}, 0],
+  ['keeps the origin in view when only one row overflows', { itineraryHeight: 205 }, 0],
   ['scrolls to the end under a long itinerary', { itineraryHeight: 640 }, 490],
   ['scrolls to the first option when the options overflow', { optionsHeight: 700 }, 100],
 ])('%s', (_title, overrides, expectedOffset) => {

@@ -1,9 +1,9 @@
-import { clamp } from 'es-toolkit/math';
-
 /** Leaves room for Google's logo between the vehicle chip and the expanded sheet. */
 const EXPANDED_MAP_HEIGHT = 44;
 /** The largest share of the height under the vehicle chip that the collapsed sheet takes. */
 const MAX_COLLAPSED_FRACTION = 0.79;
+/** About one row. Scrolling by less would only trade the origin for the last option. */
+const MIN_OPTIONS_OFFSET = 64;
 
 interface SheetMeasurements {
   /** From the bottom of the vehicle chip to the bottom of the screen. */
@@ -40,10 +40,12 @@ export function getSheetGeometry({
   const collapsedHeight = Math.round(
     Math.min(commonHeight + chipsHeight, availableHeight * MAX_COLLAPSED_FRACTION)
   );
+  const overflowHeight = commonHeight + optionsHeight - expandedHeight;
   return {
     collapsedHeight,
     expandedHeight,
     hiddenHeights: [expandedHeight - collapsedHeight + chipsHeight + planBarHeight, planBarHeight],
-    optionsOffset: clamp(commonHeight + optionsHeight - expandedHeight, 0, itineraryHeight),
+    optionsOffset:
+      overflowHeight < MIN_OPTIONS_OFFSET ? 0 : Math.min(overflowHeight, itineraryHeight),
   };
 }

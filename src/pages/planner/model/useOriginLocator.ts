@@ -1,5 +1,6 @@
 import type { Waypoint } from '@arrivolt/core';
 import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { getDraft, setOrigin, useDraftField } from '@/entities/trip';
 import { type LocationFailure, useCurrentPlace } from '@/features/plan-trip';
@@ -40,12 +41,20 @@ export function useOriginLocator(): OriginLocator {
   }, [findCurrentPlace]);
 
   useEffect(() => {
+    if (origin !== null) return;
+
     async function fillOrigin(): Promise<void> {
       const permission = await location.getPermission();
       if (permission === 'granted') await locateOrigin();
       if (permission === 'denied') setFailedAttempt({ failure: 'denied', origin: null });
     }
-    if (origin === null) void fillOrigin();
+
+    void fillOrigin();
+    // The rider may come back from the phone's settings with the permission granted.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void fillOrigin();
+    });
+    return () => subscription.remove();
   }, [origin, location, locateOrigin]);
 
   return {

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { type RefObject, useMemo, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
@@ -13,6 +13,8 @@ import type { StopItem } from './useStopDragging';
 
 export interface SheetLayout extends SheetGeometry {
   snapPoints: number[];
+  /** The offset of each stop's row in the list, followed by the end of the last row. */
+  rowEdges: number[];
   isExpanded: boolean;
   showsChips: boolean;
   listRef: RefObject<FlatList<StopItem> | null>;
@@ -42,7 +44,11 @@ export function useSheetLayout(topInset: number): SheetLayout {
     if (height > 0) setHeights((currentHeights) => ({ ...currentHeights, [sectionKey]: height }));
   }
 
-  const itineraryKeys = ['header', ...stops.map((stop) => stop.id), 'actions'];
+  const waypointKeys = ['header', ...stops.map((stop) => stop.id)];
+  const rowEdges = waypointKeys.map((_, index) =>
+    sumBy(waypointKeys.slice(0, index + 1), getHeight)
+  );
+  const itineraryKeys = [...waypointKeys, 'actions'];
   const geometry = getSheetGeometry({
     availableHeight: frame.height - topInset,
     handleHeight: SHEET_HANDLE_HEIGHT,
@@ -65,11 +71,13 @@ export function useSheetLayout(topInset: number): SheetLayout {
   function showOptions(): void {
     setIsExpanded(true);
     listRef.current?.scrollToOffset({ offset: geometry.optionsOffset });
+    listRef.current?.flashScrollIndicators();
   }
 
   return {
     ...geometry,
     snapPoints,
+    rowEdges,
     isExpanded,
     showsChips: hasChips && !isExpanded,
     listRef,

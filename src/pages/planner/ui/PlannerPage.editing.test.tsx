@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import {
   createDailyScooter,
@@ -65,6 +66,26 @@ describe('origin', () => {
     await renderPlanner(NO_WAYPOINTS, { location });
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('leads to the phone’s settings when the permission is denied', async () => {
+    const { location } = await renderPlanner(NO_WAYPOINTS, { location: { permission: 'denied' } });
+
+    await pressButton('Open settings');
+
+    expect(location.openSettings).toHaveBeenCalled();
+  });
+
+  it('is located when the app returns to the foreground with the permission', async () => {
+    AppState.addEventListener.mockClear();
+    const { location } = await renderPlanner(NO_WAYPOINTS, { location: { permission: 'denied' } });
+    location.getPermission = async () => 'granted';
+
+    await act(async () => {
+      for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
+    });
+
+    expect(await screen.findByRole('button', { name: 'Start: Verona' })).toBeOnTheScreen();
   });
 
   it('keeps a searched place when a position fix arrives later', async () => {

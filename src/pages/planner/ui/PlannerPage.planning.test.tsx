@@ -164,7 +164,8 @@ it('marks an open saved trip as edited after a change', async () => {
 });
 
 it('prompts for another vehicle when that of a saved trip was deleted', async () => {
-  await renderPlanner({}, { vehicles: VEHICLES, trips: [createTrip({ vehicleId: 'vehicle-3' })] });
+  const trips = [createTrip({ vehicleId: 'vehicle-3' })];
+  await renderPlanner({ waypoints: [] }, { vehicles: VEHICLES, trips });
   await openTab('Trips');
   await user.press(await screen.findByText('Lake day'));
   await screen.findByText('This trip’s vehicle was deleted');

@@ -15,7 +15,7 @@ function AddButtons(): ReactElement {
   const canReturn =
     origin !== null && findRepeatedWaypointIndex([origin, ...stops, origin]) === null;
   return (
-    <View className="flex-row flex-wrap">
+    <View className="flex-row flex-wrap gap-x-3">
       <Pressable
         role="button"
         aria-label={t('planner.stop.add')}

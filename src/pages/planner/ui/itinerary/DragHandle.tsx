@@ -36,7 +36,7 @@ export function DragHandle({ label, index, onDragStart }: DragHandleProps): Reac
       onAccessibilityAction={handleAction}
       disabled={isDisabled}
       onPressIn={onDragStart}
-      className="h-11 w-11 items-center justify-center rounded-full active:bg-border"
+      className="w-11 items-center justify-center self-stretch active:opacity-60"
     >
       <Icon
         name="drag-horizontal-variant"

@@ -22,8 +22,8 @@ interface ItineraryProps {
 
 /** The scrolling content of the sheet. Its origin, stop and add rows join to form one card. */
 export function Itinerary({ sheet, locator }: ItineraryProps): ReactElement {
-  const { listRef, measureSection } = sheet;
-  const draggingProps = useStopDragging(listRef);
+  const { listRef, rowEdges, measureSection } = sheet;
+  const draggingProps = useStopDragging(listRef, rowEdges);
   const tripId = useDraftField('tripId');
   const isPlanning = useIsPlanning();
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, type ViewProps } from 'react-native';
+import { Pressable, ScrollView, View, type ViewProps } from 'react-native';
 
 import { useFormatter } from '@/entities/preferences';
 import { setAutoCharge, useDraft } from '@/entities/trip';
@@ -19,43 +19,44 @@ export function SummaryChips({ onShowOptions, onLayout }: SummaryChipsProps): Re
   const departureLabel = useDepartureLabel();
   const startCharge = formatPercent(draft.startChargePct).text;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerClassName="grow items-center gap-1 px-4 pt-2"
-      onLayout={onLayout}
-    >
-      <Chip
-        icon="battery-80"
-        iconColor="successGraphic"
-        label={startCharge}
-        accessibilityLabel={t('planner.chips.startCharge', { value: startCharge })}
-        onPress={onShowOptions}
-      />
-      {draft.departureAt !== null && (
-        <Chip icon="clock-outline" label={departureLabel} onPress={onShowOptions} />
-      )}
-      <Chip
-        label={t('planner.chips.reserve', { value: formatPercent(draft.reservePct).text })}
-        onPress={onShowOptions}
-      />
-      <Chip
-        icon="ev-station"
-        label={t('planner.chips.autoCharge')}
-        isSelected={draft.autoCharge}
-        onPress={() => setAutoCharge(!draft.autoCharge)}
-      />
-      {draft.avoidMotorways && (
-        <Chip icon="highway" label={t('planner.chips.noMotorways')} onPress={onShowOptions} />
-      )}
+    <View className="flex-row items-center pt-2" onLayout={onLayout}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="items-center gap-1 pl-4"
+      >
+        <Chip
+          icon="battery-80"
+          iconColor="successGraphic"
+          label={startCharge}
+          accessibilityLabel={t('planner.chips.startCharge', { value: startCharge })}
+          onPress={onShowOptions}
+        />
+        {draft.departureAt !== null && (
+          <Chip icon="clock-outline" label={departureLabel} onPress={onShowOptions} />
+        )}
+        <Chip
+          label={t('planner.chips.reserve', { value: formatPercent(draft.reservePct).text })}
+          onPress={onShowOptions}
+        />
+        <Chip
+          icon="ev-station"
+          label={t('planner.chips.autoCharge')}
+          isSelected={draft.autoCharge}
+          onPress={() => setAutoCharge(!draft.autoCharge)}
+        />
+        {draft.avoidMotorways && (
+          <Chip icon="highway" label={t('planner.chips.noMotorways')} onPress={onShowOptions} />
+        )}
+      </ScrollView>
       <Pressable
         role="button"
         aria-label={t('planner.chips.allOptions')}
         onPress={onShowOptions}
-        className="-ml-2 h-11 min-w-11 grow items-end justify-center active:opacity-60"
+        className="h-11 justify-center pl-1 pr-4 active:opacity-60"
       >
         <IconTile icon="tune-variant" tone="neutral" size={34} shape="circle" />
       </Pressable>
-    </ScrollView>
+    </View>
   );
 }

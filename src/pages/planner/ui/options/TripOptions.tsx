@@ -9,10 +9,10 @@ import {
   useDraftField,
 } from '@/entities/trip';
 import { useActiveVehicle } from '@/entities/vehicle';
-import { BatterySliders } from '@/features/plan-trip';
 import { Chip, Divider, RowContent, SwitchRow } from '@/shared/ui';
 
 import { DepartureRow } from './DepartureRow';
+import { DraftSliders } from './DraftSliders';
 import { StopChargingRow } from './StopChargingRow';
 
 export function TripOptions(): ReactElement {
@@ -23,7 +23,7 @@ export function TripOptions(): ReactElement {
   const vehicle = useActiveVehicle();
   return (
     <View className="pt-4">
-      <BatterySliders />
+      <DraftSliders />
       <SwitchRow
         icon="highway"
         title={t('planning.avoidMotorways')}

@@ -66,11 +66,11 @@ export const planner: Translation<typeof source> = {
     hint: 'Wo kannst du laden? Eine Steckdose bei der Arbeit genügt.',
   },
   result: {
-    title: 'Nach {{place}}',
+    title: 'Ziel: {{place}}',
     editedTrip: '{{name}} (geändert)',
     summary: '{{distance}} · Stand: {{day}}',
     outdated: 'Veraltet',
-    notPlanned: 'Plane, um den Akku an jedem Stopp zu sehen',
+    notPlanned: 'Plane die Tour, um den Akkustand an jedem Stopp zu sehen',
     showEarlier: 'Letzte Ergebnisse',
   },
 };

@@ -55,7 +55,7 @@ export const planner = {
   departure: {
     title: 'Leave',
     now: 'Now',
-    hint: 'Or pick an hour, and we use its weather forecast.',
+    hint: 'Or pick a time to plan with its weather forecast.',
     dayAndTime: '{{day}}, {{time}}',
   },
   stopCharging: {

@@ -32,7 +32,7 @@ export const planner: Translation<typeof source> = {
   stop: {
     label: 'Parada {{number}}: {{place}}',
     add: 'Añadir parada',
-    addReturn: 'Vuelta',
+    addReturn: 'Ida y vuelta',
     remove: 'Quitar {{place}}',
     reorder: 'Mover {{place}}',
     moveUp: 'Subir',
@@ -66,7 +66,7 @@ export const planner: Translation<typeof source> = {
     hint: '¿Dónde puedes cargar? Basta un enchufe en el trabajo.',
   },
   result: {
-    title: 'A {{place}}',
+    title: 'Destino: {{place}}',
     editedTrip: '{{name}} (editado)',
     summary: '{{distance}} · planificado: {{day}}',
     outdated: 'Desactualizado',

@@ -32,7 +32,7 @@ export const planner: Translation<typeof source> = {
   stop: {
     label: 'Étape {{number}} : {{place}}',
     add: 'Ajouter une étape',
-    addReturn: 'Retour',
+    addReturn: 'Aller-retour',
     remove: 'Retirer {{place}}',
     reorder: 'Déplacer {{place}}',
     moveUp: 'Monter',
@@ -58,7 +58,7 @@ export const planner: Translation<typeof source> = {
   departure: {
     title: 'Départ',
     now: 'Maintenant',
-    hint: 'Ou choisissez une heure : nous utiliserons ses prévisions météo.',
+    hint: 'Ou choisissez une heure : nous utiliserons la météo prévue.',
     dayAndTime: '{{day}}, {{time}}',
   },
   stopCharging: {

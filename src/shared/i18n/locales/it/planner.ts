@@ -50,15 +50,15 @@ export const planner: Translation<typeof source> = {
   options: {
     alwaysAvoidsMotorways: 'Questo veicolo le evita sempre',
     autoCharge: 'Aggiungi soste di ricarica',
-    autoChargeHint: 'Se scenderesti sotto la riserva',
+    autoChargeHint: 'Prima di scendere sotto la riserva',
     skippedChargers_one: '{{count}} colonnina esclusa',
     skippedChargers_other: '{{count}} colonnine escluse',
     resetChargers: 'Ripristina',
   },
   departure: {
     title: 'Partenza',
-    now: 'Ora',
-    hint: 'Oppure scegli un’ora: useremo le sue previsioni meteo.',
+    now: 'Adesso',
+    hint: 'Oppure scegli un orario: useremo il meteo previsto.',
     dayAndTime: '{{day}}, {{time}}',
   },
   stopCharging: {
