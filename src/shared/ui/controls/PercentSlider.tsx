@@ -45,7 +45,7 @@ export const PercentSlider = memo(function PercentSlider({
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
     >
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="bodyStrong" className="shrink">
           {label}
         </Text>
