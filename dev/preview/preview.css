@@ -28,6 +28,12 @@ body {
   touch-action: none;
 }
 
+/* On a phone, a covered screen keeps its layout. Without this, its sheet measures a height of 0. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 input:focus {
   outline: none;
 }
