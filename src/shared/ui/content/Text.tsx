@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { memo, type ReactElement, useMemo } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, useColors } from '../../theme';
 
@@ -32,8 +32,11 @@ export const Text = memo(function Text({
   ...textProps
 }: TextProps): ReactElement {
   const colorValue = useColors()[color];
-  // NativeWind resolves the classes again, in a second render, when the identity of `style` changes.
-  const textStyle = useMemo(() => [{ color: colorValue }, style], [colorValue, style]);
+  // NativeWind renders twice when the identity of `style` changes, and it mutates a `style` array.
+  const textStyle = useMemo(
+    () => StyleSheet.flatten([{ color: colorValue }, style]),
+    [colorValue, style]
+  );
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
