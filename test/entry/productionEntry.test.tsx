@@ -5,7 +5,6 @@ import { renderAsync, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import MapView from 'react-native-maps';
 
-import '../../index';
 import { createStorageEntries } from '../support/storageEntries';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
@@ -25,7 +24,13 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: async () => ({ status: 'undetermined' }),
 }));
 
-const [RootComponent] = registerRootComponent.mock.lastCall;
+let RootComponent;
+
+// Sentry starts an interval while it loads, so the entry loads after the fake clock is installed.
+beforeAll(() => {
+  jest.requireActual('../../index');
+  [RootComponent] = registerRootComponent.mock.lastCall;
+});
 
 beforeEach(() => AsyncStorage.clear());
 
