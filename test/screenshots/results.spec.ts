@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { fakeProviders } from '../../dev/fakes';
 import { FAILURE, injectFaults } from '../../dev/fakes/faults';
-import { getButton, getVisibleText, tapButton } from '../e2e/support/app';
+import { getButton, tapButton } from '../e2e/support/app';
 import { waitForSheet } from '../e2e/support/sheet';
 import { dragByTouch } from '../e2e/support/touch';
 import { createDailyScooter, createDemoWaypoints, planResults } from '../factories/demoTrip';
@@ -22,15 +22,23 @@ async function showResults({ page, t, launchApp }, results, appOptions = {}) {
   await waitForSheet(page, t('map.resizeSheet'));
 }
 
+/** Scrolls by touch on a small phone, where Playwright's own scrolling would displace the sheet. */
+async function scrollPastSummary(page) {
+  if (page.viewportSize().height >= 700) return;
+  await dragByTouch(page.getByRole('heading', { name: 'Riva del Garda' }), { deltaY: -210 });
+}
+
+async function tapPlanAgain({ page, t }) {
+  await scrollPastSummary(page);
+  await tapButton(page, t('routeWarnings.outdated.planAgain'));
+}
+
 defineScenario('route results with a charging stop', async (scenario) => {
   const { page, t, captureScreen } = scenario;
   await showResults(scenario, await planResults({ autoCharge: true }));
   await captureScreen('results-ok');
 
-  const isChartBelowFold = page.viewportSize().height < 700;
-  if (isChartBelowFold) {
-    await dragByTouch(getVisibleText(page, t('results.statistics.energy')), { deltaY: -170 });
-  }
+  await scrollPastSummary(page);
   await dragByTouch(page.getByTestId('battery-chart'), {
     deltaX: 20,
     beforeRelease: () => captureScreen('results-scrubbing'),
@@ -66,12 +74,12 @@ defineScenario('route results replanned', async (scenario) => {
   await captureScreen('results-outdated-no-weather');
 
   await page.route('**/api/route', () => undefined);
-  await tapButton(page, t('routeWarnings.outdated.planAgain'));
+  await tapPlanAgain(scenario);
   await captureScreen('results-loading');
   await tapButton(page, t('common.cancel'));
 
   await page.route('**/api/route', (route) => route.abort());
-  await tapButton(page, t('routeWarnings.outdated.planAgain'));
+  await tapPlanAgain(scenario);
   await getButton(page, t('common.retry')).waitFor();
   await captureScreen('results-error');
 });

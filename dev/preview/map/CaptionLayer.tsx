@@ -13,9 +13,6 @@ import {
 
 import { getTownCaptions } from './townCaptions';
 
-/** Leaves room for a town's name on either side. */
-const TOWN_MARGIN = 56;
-
 interface CaptionLayerProps {
   markers: MapMarker[];
   viewport: Viewport;
@@ -29,11 +26,10 @@ export const CaptionLayer = memo(function CaptionLayer({
   zoom,
   topInset,
 }: CaptionLayerProps): ReactElement[] {
-  const { getScreenPoint, width } = viewport;
-  const townCaptions = getTownCaptions(markers, zoom).filter(({ coordinate }) => {
-    const { x, y } = getScreenPoint(coordinate);
-    return x >= TOWN_MARGIN && x <= width - TOWN_MARGIN && y >= topInset;
-  });
+  const { getScreenPoint } = viewport;
+  const townCaptions = getTownCaptions(markers, zoom).filter(
+    ({ coordinate }) => getScreenPoint(coordinate).y >= topInset
+  );
   const captions = [...getMarkerCaptions(markers), ...townCaptions];
   return positionCaptions(captions, markers, viewport).map(({ id, coordinate, ...caption }) => (
     <View

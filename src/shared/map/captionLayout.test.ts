@@ -28,6 +28,10 @@ it('omits a caption without a free side', () => {
   expect(getCaptionSides([LAZISE, createMarker(160), createMarker(240)])).toEqual([]);
 });
 
+it('omits a caption that the left edge would clip', () => {
+  expect(getCaptionSides([createMarker(30, { caption: 'Lazise' }), createMarker(70)])).toEqual([]);
+});
+
 it('truncates a long caption', () => {
   const [{ text }] = getMarkerCaptions([createMarker(0, { caption: '湖'.repeat(30) })]);
 

@@ -63,8 +63,8 @@ export function getMarkerCaptions(markers: readonly MapMarker[]): Caption[] {
 }
 
 /**
- * Puts each caption on a side where it covers no marker and no earlier caption, preferably inside
- * `viewport`. A caption without such a side is omitted.
+ * Puts each caption on a side where it covers no marker and no earlier caption, and fits the
+ * width of `viewport`. A caption without such a side is omitted.
  */
 export function positionCaptions(
   captions: readonly Caption[],
@@ -81,8 +81,9 @@ export function positionCaptions(
     const candidates = (['right', 'left'] as const)
       .map((side) => ({ side, frame: offsetFrame(getTextFrame({ ...caption, side }), point) }))
       .filter(({ frame }) => !occupiedFrames.some((other) => areOverlapping(frame, other)));
-    const candidate =
-      candidates.find(({ frame }) => frame.left + frame.width <= width) ?? candidates[0];
+    const candidate = candidates.find(
+      ({ frame }) => frame.left >= 0 && frame.left + frame.width <= width
+    );
     if (!candidate) continue;
     occupiedFrames.push(candidate.frame);
     positionedCaptions.push({ ...caption, side: candidate.side });
