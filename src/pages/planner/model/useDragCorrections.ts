@@ -16,7 +16,7 @@ export function useDragCorrections(rowEdges: number[]): OnAnimValInit {
   useAnimatedReaction(
     () => {
       if (!drag || drag.activeIndexAnim.get() < 0) return null;
-      return findOvershotIndex(rowEdges, drag.activeIndexAnim.get(), drag.hoverAnim.get());
+      return findOvershotIndex(rowEdges, drag.activeIndexAnim.get(), drag.hoverAnim.value);
     },
     (overshotIndex) => {
       if (overshotIndex !== null) drag?.spacerIndexAnim.set(overshotIndex);

@@ -34,6 +34,15 @@ it('leads from "Add a vehicle" to Garage when the garage is empty', async () => 
   expect(screen.getByRole('tab', { name: 'Garage' })).toBeSelected();
 });
 
+it('keeps the return stop when the second tap of a double tap hits its Remove button', async () => {
+  await renderPlanner();
+  await pressButton('Add return');
+
+  await pressButton('Remove Verona');
+
+  expect(queryButton('Stop 3: Verona')).toBeOnTheScreen();
+});
+
 describe('origin', () => {
   it('is the current location when the permission is already granted', async () => {
     await renderPlanner(NO_WAYPOINTS);

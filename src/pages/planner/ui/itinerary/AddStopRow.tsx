@@ -1,13 +1,17 @@
-import { findRepeatedWaypointIndex, MAX_STOP_COUNT } from '@arrivolt/core';
+import { findRepeatedWaypointIndex, MAX_STOP_COUNT, type Place } from '@arrivolt/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { addStop, useDraftField } from '@/entities/trip';
+import { useDraftField } from '@/entities/trip';
 import { useAppNavigation } from '@/shared/navigation';
 import { Divider, Icon, Text } from '@/shared/ui';
 
-function AddButtons(): ReactElement {
+interface AddStopRowProps {
+  onAddReturn: (origin: Place) => void;
+}
+
+function AddButtons({ onAddReturn }: AddStopRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const origin = useDraftField('origin');
@@ -31,7 +35,7 @@ function AddButtons(): ReactElement {
         <Pressable
           role="button"
           aria-label={t('planner.stop.addReturn')}
-          onPress={() => addStop(origin)}
+          onPress={() => onAddReturn(origin)}
           className="min-h-[46px] flex-row items-center gap-1 active:opacity-60"
         >
           <Icon name="keyboard-return" size={18} />
@@ -44,7 +48,7 @@ function AddButtons(): ReactElement {
   );
 }
 
-export function AddStopRow(): ReactElement {
+export function AddStopRow({ onAddReturn }: AddStopRowProps): ReactElement {
   const { t } = useTranslation();
   const isFull = useDraftField('stops').length === MAX_STOP_COUNT;
   return (
@@ -55,7 +59,7 @@ export function AddStopRow(): ReactElement {
           {t('planning.waypointError.tooManyStops')}
         </Text>
       ) : (
-        <AddButtons />
+        <AddButtons onAddReturn={onAddReturn} />
       )}
     </View>
   );

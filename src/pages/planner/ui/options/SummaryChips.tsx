@@ -23,6 +23,7 @@ export function SummaryChips({ onShowOptions, onLayout }: SummaryChipsProps): Re
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        className="rounded-full"
         contentContainerClassName="items-center gap-1 pl-4"
       >
         <Chip
