@@ -43,7 +43,7 @@ defineScenario('Planner and its pickers', async ({ page, t, launchApp, captureSc
   await captureScreen('planner-vehicle-picker');
   await tapButton(page, t('common.close'));
 
-  await tapButton(page, t('planner.chips.allOptions'));
+  await page.getByRole('button', { name: t('planner.chips.reserve', { value: '15' }) }).tap();
   await captureScreen('planner-expanded');
 
   await tapRow(page, t('planner.departure.title'));
@@ -85,7 +85,7 @@ defineScenario('Planner with 10 stops', async ({ page, t, launchApp, captureScre
   await waitForSheet(page, t('map.resizeSheet'));
   await captureScreen('planner-ten-stops');
 
-  await tapButton(page, t('planner.chips.allOptions'));
+  await page.getByRole('button', { name: t('planner.chips.reserve', { value: '15' }) }).tap();
   await captureScreen('planner-ten-stops-options');
 });
 

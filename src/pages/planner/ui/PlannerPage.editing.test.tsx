@@ -7,6 +7,7 @@ import {
   getDemoPlace,
   TEN_STOP_TOUR,
 } from '../../../../test/factories/demoTrip';
+import { moveSlider, queryButton } from '../../../../test/support/controls';
 import { choosePlace } from '../../../../test/support/placeSearch';
 import { getPlanButton, moveStopRow, renderPlanner } from '../../../../test/support/planner';
 import {
@@ -16,14 +17,9 @@ import {
   renderApp,
   restartApp,
 } from '../../../../test/support/renderApp';
-import { moveSlider } from '../../../../test/support/routeResults';
 
 const NO_WAYPOINTS = { waypoints: [] };
 const ROUND_TRIP = { waypoints: createDemoWaypoints(['Verona', 'Lazise', 'Verona']) };
-
-function queryButton(name) {
-  return screen.queryByRole('button', { name });
-}
 
 it('leads from "Add a vehicle" to Garage when the garage is empty', async () => {
   await renderApp();
@@ -32,15 +28,6 @@ it('leads from "Add a vehicle" to Garage when the garage is empty', async () => 
   await pressButton('Open Garage');
 
   expect(screen.getByRole('tab', { name: 'Garage' })).toBeSelected();
-});
-
-it('keeps the return stop when the second tap of a double tap hits its Remove button', async () => {
-  await renderPlanner();
-  await pressButton('Add return');
-
-  await pressButton('Remove Verona');
-
-  expect(queryButton('Stop 3: Verona')).toBeOnTheScreen();
 });
 
 describe('origin', () => {
@@ -140,6 +127,15 @@ describe('stops', () => {
     await renderPlanner();
 
     await pressButton('Add return');
+
+    expect(queryButton('Stop 3: Verona')).toBeOnTheScreen();
+  });
+
+  it('keeps the return stop when the second tap of a double tap hits its Remove button', async () => {
+    await renderPlanner();
+    await pressButton('Add return');
+
+    await pressButton('Remove Verona');
 
     expect(queryButton('Stop 3: Verona')).toBeOnTheScreen();
   });

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDailyScooter, createTrip, planResults } from '../../../../test/factories/demoTrip';
+import { moveSlider, selectOption, toggleSwitch } from '../../../../test/support/controls';
 import { getPlanButton, queryResultCard, renderPlanner } from '../../../../test/support/planner';
 import { advanceTime, openTab, pressButton, user } from '../../../../test/support/renderApp';
-import { getRouteTabs, moveSlider } from '../../../../test/support/routeResults';
+import { getRouteTabs } from '../../../../test/support/routeResults';
 
 const MOTORCYCLE = createDailyScooter({
   id: 'vehicle-2',
@@ -14,17 +15,9 @@ const MOTORCYCLE = createDailyScooter({
 });
 const VEHICLES = [createDailyScooter(), MOTORCYCLE];
 
-async function pressOption(name) {
-  await user.press(await screen.findByRole('radio', { name }));
-}
-
 async function chooseMotorcycle() {
   await pressButton('Change vehicle: Daily scooter');
-  await pressOption(/Tourer/);
-}
-
-async function toggleSwitch(name) {
-  await user.press(screen.getByRole('switch', { name }));
+  await selectOption(/Tourer/);
 }
 
 describe('the request', () => {
@@ -55,7 +48,7 @@ describe('the request', () => {
 
     await pressButton(/Leave/);
     await pressButton('Tomorrow');
-    await pressOption(/^0?8:00(\sAM)?$/i);
+    await selectOption(/^0?8:00(\sAM)?$/i);
     await pressButton('Plan');
 
     const [{ forecastAt }] = api.fetchWeather.mock.lastCall[0].points;
@@ -170,7 +163,7 @@ it('prompts for another vehicle when that of a saved trip was deleted', async ()
   await user.press(await screen.findByText('Lake day'));
   await screen.findByText('This trip’s vehicle was deleted');
 
-  await pressOption(/Tourer/);
+  await selectOption(/Tourer/);
 
   expect(screen.getByRole('button', { name: 'Change vehicle: Tourer' })).toBeOnTheScreen();
 });

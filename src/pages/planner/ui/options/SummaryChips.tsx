@@ -50,11 +50,12 @@ export function SummaryChips({ onShowOptions, onLayout }: SummaryChipsProps): Re
           <Chip icon="highway" label={t('planner.chips.noMotorways')} onPress={onShowOptions} />
         )}
       </ScrollView>
+      {/* A narrow phone needs this space for the chips, which open the options too. */}
       <Pressable
         role="button"
         aria-label={t('planner.chips.allOptions')}
         onPress={onShowOptions}
-        className="h-11 justify-center pl-1 pr-4 active:opacity-60"
+        className="h-11 justify-center pl-1 pr-4 active:opacity-60 max-[359px]:hidden"
       >
         <IconTile icon="tune-variant" tone="neutral" size={34} shape="circle" />
       </Pressable>
