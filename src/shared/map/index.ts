@@ -1,4 +1,4 @@
-export { type Bounds, type FitArea, fitCamera, getBounds, type ToolbarWidths } from './cameraFit';
+export { type Bounds, fitCamera, getBounds, type ToolbarWidths } from './cameraFit';
 export {
   type Caption,
   getCaptionFrame,

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math/clamp';
 
 export const CHART_HEIGHT = 116;
 /** The y coordinates of 100 % and of 0 %. */
-export const PLOT_TOP = 10;
+const PLOT_TOP = 10;
 export const PLOT_BOTTOM = 98;
 
 const PERCENT_AXIS_WIDTH = 38;

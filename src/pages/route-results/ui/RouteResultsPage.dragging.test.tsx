@@ -4,11 +4,11 @@ import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { moveSlider } from '../../../../test/support/controls';
 import { pressButton } from '../../../../test/support/renderApp';
 import {
   getGauge,
   getRouteTabs,
-  moveSlider,
   planDemoTrip,
   planRoadTrip,
 } from '../../../../test/support/routeResults';
