@@ -25,7 +25,7 @@ function getMatchRank(place: DemoPlace, queryWords: string[]): number {
   return splitWords(place.name).join(' ').startsWith(queryWords.join(' ')) ? 0 : 1;
 }
 
-function toPlace({ name, region, lat, lng }: DemoPlace): Place {
+function convertToPlace({ name, region, lat, lng }: DemoPlace): Place {
   return { label: name, secondaryLabel: region, lat, lng };
 }
 
@@ -40,11 +40,11 @@ export const fakeGeocodingProvider: GeocodingApi = {
     const matches = demoRegion.places.filter((place) => matchesQuery(place, queryWords));
     return sortBy(matches, [(place) => getMatchRank(place, queryWords), getBiasRank])
       .slice(0, MAX_RESULT_COUNT)
-      .map(toPlace);
+      .map(convertToPlace);
   },
 
   async fetchNearestPlace(point) {
     const place = findNearestPlace(point);
-    return place && toPlace(place);
+    return place && convertToPlace(place);
   },
 };

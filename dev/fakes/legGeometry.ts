@@ -25,7 +25,7 @@ function getLengthM(coordinates: Coordinate[]): number {
   return Math.round(sumBy(getConsecutivePairs(coordinates), (pair) => getDistanceM(...pair)));
 }
 
-export function toSection(
+export function convertToSection(
   { coordinates, speedKmh }: Pick<Segment, 'coordinates' | 'speedKmh'>,
   topSpeedKmh: number
 ): RouteSection {
@@ -57,7 +57,7 @@ function sampleElevationsM(segments: Segment[]): (number | null)[] {
 
 export function createLeg(segments: Segment[], topSpeedKmh: number): RouteLeg {
   const sections = segments
-    .map((segment) => toSection(segment, topSpeedKmh))
+    .map((segment) => convertToSection(segment, topSpeedKmh))
     .filter((section) => section.distanceM > 0);
 
   return {

@@ -4,7 +4,7 @@ import { aStar } from 'ngraph.path';
 
 import { getConsecutivePairs } from '../../functions/src/providers/consecutivePairs';
 import { type DemoPlace, demoRegion, type DemoRoad } from '../demo-region';
-import { type Segment, toSection } from './legGeometry';
+import { convertToSection, type Segment } from './legGeometry';
 
 /** The sparse road network offers only implausible detours between nearer places. */
 const MIN_ALTERNATIVE_DISTANCE_M = 25_000;
@@ -26,7 +26,7 @@ function getRoad(from: DemoPlace, to: DemoPlace): DemoRoad {
 }
 
 function getCostS(road: DemoRoad, topSpeedKmh: number): number {
-  const { distanceM, durationS } = toSection(road, topSpeedKmh);
+  const { distanceM, durationS } = convertToSection(road, topSpeedKmh);
   return durationS + distanceM * DISTANCE_COST_S_PER_M;
 }
 
@@ -49,7 +49,7 @@ function findCheapestPath(
     .reverse();
 }
 
-function toSegment([from, to]: [DemoPlace, DemoPlace]): Segment {
+function convertToSegment([from, to]: [DemoPlace, DemoPlace]): Segment {
   return { ...getRoad(from, to), startElevationM: from.elevationM, endElevationM: to.elevationM };
 }
 
@@ -67,7 +67,7 @@ export function findPaths(from: DemoPlace, to: DemoPlace, request: RouteRequest)
     if (roads.every((road) => usedRoads.has(road))) break;
 
     roads.forEach((road) => usedRoads.add(road));
-    paths.push(placePairs.map(toSegment));
+    paths.push(placePairs.map(convertToSegment));
   }
   return paths;
 }

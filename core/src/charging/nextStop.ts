@@ -25,19 +25,19 @@ function getNetProgressM(candidate: Candidate): number {
 }
 
 /**
- * Equals `candidates.find(isHelpful)`. Each test simulates the whole route, so a leg is skipped
+ * Equals `candidates.find(isImprovement)`. Each test simulates the whole route, so a leg is skipped
  * after one test if even the stop that leaves the most charge at its end does not help.
  */
-function findHelpfulCandidate(
+function findImprovingCandidate(
   candidates: readonly Candidate[],
-  isHelpful: (candidate: Candidate) => boolean
+  isImprovement: (candidate: Candidate) => boolean
 ): Candidate | undefined {
-  const helpfulLegIndexes = Object.values(groupBy(candidates, (candidate) => candidate.legIndex))
+  const improvingLegIndexes = Object.values(groupBy(candidates, (candidate) => candidate.legIndex))
     .flatMap((legCandidates) => maxBy(legCandidates, getSkippedEnergyWh) ?? [])
-    .filter(isHelpful)
+    .filter(isImprovement)
     .map((candidate) => candidate.legIndex);
   return candidates.find(
-    (candidate) => helpfulLegIndexes.includes(candidate.legIndex) && isHelpful(candidate)
+    (candidate) => improvingLegIndexes.includes(candidate.legIndex) && isImprovement(candidate)
   );
 }
 
@@ -72,7 +72,7 @@ export function findNextStop(
     const reachableCandidates = candidates
       .filter((candidate) => predictArrivalPct(candidate) > Math.max(0, breachedLeg.arrivalPct))
       .sort((first, second) => getRidingDistanceM(first) - getRidingDistanceM(second));
-    return findHelpfulCandidate(reachableCandidates, (candidate) =>
+    return findImprovingCandidate(reachableCandidates, (candidate) =>
       raisesArrival(candidate, breachedLeg)
     );
   }
@@ -87,7 +87,7 @@ export function findNextStop(
     .filter((candidate) => predictArrivalPct(candidate) >= settings.reservePct)
     .sort((first, second) => getNetProgressM(second) - getNetProgressM(first));
   for (const breachedLeg of startedLegs.filter((leg) => leg.arrivalPct < settings.reservePct)) {
-    const stop = findHelpfulCandidate(rankedCandidates, (candidate) =>
+    const stop = findImprovingCandidate(rankedCandidates, (candidate) =>
       raisesArrival(candidate, breachedLeg)
     );
     if (stop) return stop;

@@ -22,7 +22,6 @@ interface PlaceIndex<Item> {
   findNearPath: (path: RoutePath, withinM: number) => PlaceNearPath<Item>[];
 }
 
-/** Builds a spatial index of `places`. */
 export function createPlaceIndex<Item extends Coordinate>(
   places: readonly Item[]
 ): PlaceIndex<Item> {

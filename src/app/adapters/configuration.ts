@@ -19,6 +19,6 @@ const configurationSchema = z.object({
 export function readConfiguration(): z.infer<typeof configurationSchema> {
   const { data, error } = configurationSchema.safeParse(Constants.expoConfig?.extra ?? {});
   if (data) return data;
-  const faults = error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
-  throw new Error(`Invalid build configuration: ${faults.join(', ')}. See .env.example.`);
+  const messages = error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
+  throw new Error(`Invalid build configuration: ${messages.join(', ')}. See .env.example.`);
 }

@@ -28,7 +28,7 @@ const responseSchema = z.object({
   remark: z.string().default(''),
 });
 
-function toCharger({ type, id, tags, lat, lon }: z.infer<typeof stationSchema>): Charger {
+function convertToCharger({ type, id, tags, lat, lon }: z.infer<typeof stationSchema>): Charger {
   return {
     id: `${type}-${id}`,
     label: getStationLabel(tags),
@@ -58,7 +58,7 @@ export function createOverpassProvider(baseUrl: string): ChargerProvider {
       return elements
         .filter((station) => station !== null)
         .filter((station) => isUsableStation(station.tags))
-        .map(toCharger);
+        .map(convertToCharger);
     },
   };
 }

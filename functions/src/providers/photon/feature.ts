@@ -34,7 +34,10 @@ function formatStreetAddress({
 }
 
 /** Returns null for a feature that has no text to show. */
-export function toPlace({ geometry, properties }: z.infer<typeof featureSchema>): Place | null {
+export function convertToPlace({
+  geometry,
+  properties,
+}: z.infer<typeof featureSchema>): Place | null {
   const { name, city, county, state, country } = properties;
   // A town has no `city`; its county distinguishes it from a namesake in the same state.
   const parts = [name, formatStreetAddress(properties), city ?? county, state, country];

@@ -4,13 +4,13 @@ import { z } from 'zod';
 
 import { formatDegrees } from '../degrees';
 import { createUpstreamClient, parseUpstreamResponse } from '../upstream';
-import { featureSchema, toPlace } from './feature';
+import { convertToPlace, featureSchema } from './feature';
 
 const MAX_RESULT_COUNT = 10;
 
 const responseSchema = z.object({ features: z.array(featureSchema) });
 
-function toPositionQuery({ lat, lng }: Coordinate): Record<string, string> {
+function convertToPositionQuery({ lat, lng }: Coordinate): Record<string, string> {
   return { lat: formatDegrees(lat), lon: formatDegrees(lng) };
 }
 
@@ -30,18 +30,22 @@ export function createPhotonProvider(baseUrl: string): GeocodingApi {
     // Photon rejects a `lang` parameter that it has not imported; the header falls back instead.
     const response = await fetchUpstream(path, { query, headers: { 'Accept-Language': language } });
     const { features } = parseUpstreamResponse(response, responseSchema);
-    return removeDuplicates(features.map(toPlace).filter((place) => place !== null));
+    return removeDuplicates(features.map(convertToPlace).filter((place) => place !== null));
   }
 
   return {
     searchPlaces({ query, language, locationBias }) {
-      const biasQuery = locationBias && toPositionQuery(locationBias);
+      const biasQuery = locationBias && convertToPositionQuery(locationBias);
       const limit = String(MAX_RESULT_COUNT);
       return fetchPlaces('/api', { q: query, limit, ...biasQuery }, language);
     },
 
     async fetchNearestPlace({ language, ...position }) {
-      const [nearestPlace] = await fetchPlaces('/reverse', toPositionQuery(position), language);
+      const [nearestPlace] = await fetchPlaces(
+        '/reverse',
+        convertToPositionQuery(position),
+        language
+      );
       return nearestPlace ?? null;
     },
   };

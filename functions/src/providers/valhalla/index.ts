@@ -12,12 +12,12 @@ import {
   type UpstreamResponse,
 } from '../upstream';
 import {
+  convertToLocation,
   createRouteQuery,
   shouldAvoidMotorways,
-  toLocation,
   WIDE_SNAP_OPTIONS,
 } from './routeQuery';
-import { isNoRoadResponse, parseRouteResponse, toRouteLeg } from './routeResponse';
+import { convertToRouteLeg, isNoRoadResponse, parseRouteResponse } from './routeResponse';
 
 export function createValhallaProvider(baseUrl: string): RoutingProvider {
   const fetchUpstream = createUpstreamClient('Valhalla', baseUrl);
@@ -53,7 +53,7 @@ export function createValhallaProvider(baseUrl: string): RoutingProvider {
       }
       const [firstLeg, ...otherLegs] = parseRouteResponse(response, legIndex)
         .filter((leg) => !(leg.summary.has_highway && shouldAvoidMotorways(request)))
-        .map(toRouteLeg);
+        .map(convertToRouteLeg);
       if (firstLeg) return [firstLeg, ...otherLegs];
     }
     throw new ApiError('noRoute', `Leg ${legIndex} has no path for this vehicle`, { legIndex });
@@ -75,7 +75,7 @@ export function createValhallaProvider(baseUrl: string): RoutingProvider {
     },
 
     async fetchElevations({ points }) {
-      const response = await postQuery('/height', { shape: points.map(toLocation) });
+      const response = await postQuery('/height', { shape: points.map(convertToLocation) });
       const schema = z.object({ height: z.array(z.number().nullable()).length(points.length) });
       return parseUpstreamResponse(response, schema).height;
     },

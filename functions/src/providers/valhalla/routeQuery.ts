@@ -19,7 +19,7 @@ export function shouldAvoidMotorways({ avoidHighways, topSpeedKmh }: RouteReques
   return avoidHighways || topSpeedKmh < MIN_MOTORWAY_SPEED_KMH;
 }
 
-export function toLocation({ lat, lng }: Coordinate): { lat: number; lon: number } {
+export function convertToLocation({ lat, lng }: Coordinate): { lat: number; lon: number } {
   return { lat, lon: lng };
 }
 
@@ -38,7 +38,7 @@ export function createRouteQuery(
 
   return {
     locations: endpoints.map((endpoint) => ({
-      ...toLocation(endpoint),
+      ...convertToLocation(endpoint),
       search_cutoff: SEARCH_CUTOFF_M,
       ...(avoidMotorways && { search_filter: NON_MOTORWAY_FILTER }),
       ...snapOptions,

@@ -28,7 +28,7 @@ const errorSchema = z.object({ error_code: z.int() });
 
 type ValhallaLeg = z.infer<typeof legSchema>;
 
-function toMetres(lengthKm: number): number {
+function convertToMetres(lengthKm: number): number {
   return Math.round(lengthKm * 1000);
 }
 
@@ -43,16 +43,16 @@ function getElevationsM({ elevation, summary }: ValhallaLeg): RouteLeg['elevatio
   return summary.length === 0 ? [firstElevationM, firstElevationM] : elevationsM;
 }
 
-export function toRouteLeg(leg: ValhallaLeg): RouteLeg {
+export function convertToRouteLeg(leg: ValhallaLeg): RouteLeg {
   return {
     polyline: encodePolyline(decodePolyline(leg.shape, SHAPE_PRECISION)),
-    distanceM: toMetres(leg.summary.length),
+    distanceM: convertToMetres(leg.summary.length),
     durationS: leg.summary.time,
     elevationsM: getElevationsM(leg),
     sections: leg.maneuvers
       .filter((maneuver) => maneuver.length > 0)
       .map(({ length, time, ferry }) => ({
-        distanceM: toMetres(length),
+        distanceM: convertToMetres(length),
         durationS: time,
         isFerry: ferry,
       })),

@@ -9,7 +9,7 @@ interface PlaceSearch {
   /** While `isLoading`, these are the results of the previous query. */
   results: Place[];
   isLoading: boolean;
-  isFailed: boolean;
+  hasFailed: boolean;
   retrySearch: () => void;
 }
 
@@ -38,7 +38,7 @@ export function usePlaceSearch(query: string, origin: Coordinate | null): PlaceS
   return {
     results: data ?? [],
     isLoading: isFetching,
-    isFailed: isError && !isFetching,
+    hasFailed: isError && !isFetching,
     retrySearch: () => void refetch(),
   };
 }

@@ -17,12 +17,12 @@ interface SearchResultsProps {
 export function SearchResults({ query, onSelect }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const [firstWaypoint = null] = getDraftWaypoints(useDraft());
-  const { results, isLoading, isFailed, retrySearch } = usePlaceSearch(query, firstWaypoint);
+  const { results, isLoading, hasFailed, retrySearch } = usePlaceSearch(query, firstWaypoint);
   const recentPlaces = useRecentPlaces() ?? [];
   const places = mergeRecentMatches(results, recentPlaces, query);
 
   if (places.length === 0 && isLoading) return <PlaceListSkeleton />;
-  if (places.length === 0 && !isFailed) {
+  if (places.length === 0 && !hasFailed) {
     return (
       <EmptyState
         picture={
@@ -35,7 +35,7 @@ export function SearchResults({ query, onSelect }: SearchResultsProps): ReactEle
   }
   return (
     <>
-      {isFailed && (
+      {hasFailed && (
         <Banner
           tone="danger"
           title={t('placeSearch.error.title')}

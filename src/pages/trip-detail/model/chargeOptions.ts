@@ -6,7 +6,7 @@ export interface ChargeOption {
   targetPct: number;
 }
 
-interface ChargeSituation {
+interface ChargeOptionInputs {
   waypointKind: Waypoint['kind'];
   arrivalPct: number;
   targetPct: number;
@@ -20,7 +20,7 @@ export function getChargeOptions({
   arrivalPct,
   targetPct,
   minimumPct,
-}: ChargeSituation): ChargeOption[] {
+}: ChargeOptionInputs): ChargeOption[] {
   const defaultPct =
     waypointKind === 'charge' ? DEFAULT_CHARGE_TARGET_PCT : CHARGE_TARGET_RANGE_PCT.max;
   const fixedOption: ChargeOption = {

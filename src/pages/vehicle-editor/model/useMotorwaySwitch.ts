@@ -15,7 +15,7 @@ export function useMotorwaySwitch(): MotorwaySwitch {
   const { field } = useController<VehicleFormValues, 'motorwayAllowed'>({
     name: 'motorwayAllowed',
   });
-  const isFastEnough = canUseMotorways(useFigure('topSpeedKmh'));
+  const hasMotorwaySpeed = canUseMotorways(useFigure('topSpeedKmh'));
   const consumptionWhKm = useFigure('consumptionWhKm');
   const highwayConsumptionWhKm = useFigure('highwayConsumptionWhKm');
 
@@ -31,8 +31,8 @@ export function useMotorwaySwitch(): MotorwaySwitch {
 
   return {
     // The form keeps the choice, because retyping "120" passes through "1" and "12".
-    isOn: field.value && isFastEnough,
-    isDisabled: !isFastEnough,
+    isOn: field.value && hasMotorwaySpeed,
+    isDisabled: !hasMotorwaySpeed,
     onChange: setMotorwayAllowed,
   };
 }

@@ -29,7 +29,7 @@ export function useVehicleEditor({ navigation, route }: PageProps<'VehicleEditor
   const { t } = useTranslation();
   const { units } = usePreferences();
   const vehicle = useVehicle(route.params?.vehicleId);
-  const pickedModel = findCatalogModel(route.params?.catalogModelId);
+  const selectedModel = findCatalogModel(route.params?.catalogModelId);
   // One id for the life of the screen: a double tap or a retry must not add a second vehicle.
   const [id] = useState(() => vehicle?.id ?? createVehicleId());
   const [saveStatus, setSaveStatus] = useState<'idle' | 'failed' | 'saved'>('idle');
@@ -45,11 +45,11 @@ export function useVehicleEditor({ navigation, route }: PageProps<'VehicleEditor
   const focusFirstError = useErrorFocus(setFocus);
 
   useEffect(() => {
-    if (!pickedModel) return;
-    reset(applyCatalogModel(getValues(), pickedModel), { keepDefaultValues: true });
+    if (!selectedModel) return;
+    reset(applyCatalogModel(getValues(), selectedModel), { keepDefaultValues: true });
     // Clearing the parameter lets the rider pick the same model again to restore its figures.
     navigation.setParams({ catalogModelId: undefined });
-  }, [pickedModel, getValues, reset, navigation]);
+  }, [selectedModel, getValues, reset, navigation]);
 
   // Runs after the render that clears hasUnsavedChanges, which would block the navigation.
   useEffect(() => {

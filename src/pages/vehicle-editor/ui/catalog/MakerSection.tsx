@@ -9,10 +9,10 @@ import { ModelRow } from './ModelRow';
 
 interface MakerSectionProps {
   group: MakerGroup;
-  onPick: (model: CatalogModel) => void;
+  onSelect: (model: CatalogModel) => void;
 }
 
-export function MakerSection({ group, onPick }: MakerSectionProps): ReactElement {
+export function MakerSection({ group, onSelect }: MakerSectionProps): ReactElement {
   return (
     <View className="px-4">
       <SectionTitle>{group.maker}</SectionTitle>
@@ -20,7 +20,7 @@ export function MakerSection({ group, onPick }: MakerSectionProps): ReactElement
         {group.models.map((model, index) => (
           <Fragment key={model.id}>
             {index > 0 && <Divider />}
-            <ModelRow model={model} onPick={onPick} />
+            <ModelRow model={model} onSelect={onSelect} />
           </Fragment>
         ))}
       </Card>

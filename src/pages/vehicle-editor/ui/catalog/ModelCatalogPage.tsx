@@ -43,7 +43,7 @@ export function ModelCatalogPage({ navigation }: PageProps<'ModelCatalog'>): Rea
       </View>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {groups.length > 0 ? (
-          <ModelList groups={groups} onPick={(model) => returnToEditor(model.id)} />
+          <ModelList groups={groups} onSelect={(model) => returnToEditor(model.id)} />
         ) : (
           <NoMatchState onEnterFigures={() => returnToEditor()} />
         )}

@@ -11,10 +11,10 @@ import { MakerSection } from './MakerSection';
 
 interface ModelListProps {
   groups: MakerGroup[];
-  onPick: (model: CatalogModel) => void;
+  onSelect: (model: CatalogModel) => void;
 }
 
-export function ModelList({ groups, onPick }: ModelListProps): ReactElement {
+export function ModelList({ groups, onSelect }: ModelListProps): ReactElement {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const listRef = useRef<FlashListRef<MakerGroup>>(null);
@@ -26,7 +26,7 @@ export function ModelList({ groups, onPick }: ModelListProps): ReactElement {
       ref={listRef}
       data={groups}
       keyExtractor={(group) => group.maker}
-      renderItem={({ item }) => <MakerSection group={item} onPick={onPick} />}
+      renderItem={({ item }) => <MakerSection group={item} onSelect={onSelect} />}
       ListFooterComponent={
         <Text variant="footnote" color="textSecondary" className="px-8 py-4 text-center">
           {t('catalog.footnote')}

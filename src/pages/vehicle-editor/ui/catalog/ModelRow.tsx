@@ -10,10 +10,10 @@ import { QuantityText, RowContent } from '@/shared/ui';
 
 interface ModelRowProps {
   model: CatalogModel;
-  onPick: (model: CatalogModel) => void;
+  onSelect: (model: CatalogModel) => void;
 }
 
-export function ModelRow({ model, onPick }: ModelRowProps): ReactElement {
+export function ModelRow({ model, onSelect }: ModelRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatCapacity, formatDistance, formatSpeed } = useFormatter();
   const hasLargeText = useHasLargeText();
@@ -27,7 +27,7 @@ export function ModelRow({ model, onPick }: ModelRowProps): ReactElement {
         figures,
         range: range.text,
       })}
-      onPress={() => onPick(model)}
+      onPress={() => onSelect(model)}
       className="py-1 active:opacity-60"
     >
       <RowContent
