@@ -1,4 +1,5 @@
 import { ApiError, type ApiErrorCode, type RequestOptions } from '@arrivolt/core';
+import { delay } from 'es-toolkit/promise';
 
 import type { Providers } from '../../functions/src/providers/providers';
 
@@ -20,14 +21,10 @@ type ProviderCall<Request, Response> = (
   options?: RequestOptions
 ) => Promise<Response>;
 
-/** Uses the global timer, not node:timers, so that Jest's fake timers control it in screen tests. */
+/** Rejects like the API client when `signal` aborts. */
 function waitForDelay(delayMs: number, signal: AbortSignal | undefined): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(resolve, delayMs);
-    signal?.addEventListener('abort', () => {
-      clearTimeout(timer);
-      reject(new ApiError('networkError', 'The request was aborted'));
-    });
+  return delay(delayMs, { signal }).catch(() => {
+    throw new ApiError('networkError', 'The request was aborted');
   });
 }
 

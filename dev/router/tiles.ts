@@ -3,6 +3,7 @@ import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { omit } from 'es-toolkit/object';
 import { z } from 'zod';
 
 /** The default configuration points these at files that this build does not create. */
@@ -28,9 +29,7 @@ async function runValhallaTool(toolArguments: string[]): Promise<string> {
   const { stdout } = await promisify(execFile)(
     'npx',
     ['--no', '--', 'valhalla', ...toolArguments],
-    {
-      maxBuffer: Infinity,
-    }
+    { maxBuffer: Infinity }
   );
   return stdout;
 }
@@ -43,8 +42,7 @@ async function createConfig({ elevationDirectory, outputDirectory }: TileOptions
     '--service-limits-allow-hard-exclusions=true',
   ]);
   const { mjolnir, statsd, ...otherSections } = configSchema.parse(JSON.parse(defaultConfig));
-  const usedEntries = Object.entries(mjolnir).filter(([key]) => !UNUSED_MJOLNIR_KEYS.includes(key));
-  return { ...otherSections, mjolnir: Object.fromEntries(usedEntries) };
+  return { ...otherSections, mjolnir: omit(mjolnir, UNUSED_MJOLNIR_KEYS) };
 }
 
 /** Returns the path of the configuration file that serves the tiles. */

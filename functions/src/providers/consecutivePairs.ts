@@ -1,7 +1,6 @@
+import { zip } from 'es-toolkit/array';
+
 /** Returns `[[a, b], [b, c]]` for `[a, b, c]`. */
-export function getConsecutivePairs<Item extends object>(items: Item[]): [Item, Item][] {
-  return items.flatMap((item, index): [Item, Item][] => {
-    const nextItem = items[index + 1];
-    return nextItem ? [[item, nextItem]] : [];
-  });
+export function getConsecutivePairs<Item>(items: Item[]): [Item, Item][] {
+  return zip(items.slice(0, -1), items.slice(1));
 }

@@ -5,7 +5,7 @@ import {
   type Route,
   type RouteLeg,
 } from '@arrivolt/core';
-import { sumBy } from 'es-toolkit/math';
+import { range, sumBy } from 'es-toolkit/math';
 
 /** The candidates for one pair of waypoints, the router's preferred one first. */
 export type LegAlternatives = [RouteLeg, ...RouteLeg[]];
@@ -24,7 +24,7 @@ export function assembleRoutes(alternativesByLeg: LegAlternatives[]): Route[] {
   const alternativeCounts = alternativesByLeg.map((alternatives) => alternatives.length);
   const routeCount = Math.min(Math.max(...alternativeCounts), MAX_ROUTE_COUNT);
 
-  return Array.from({ length: routeCount }, (_, routeIndex) => {
+  return range(routeCount).map((routeIndex) => {
     const legs = alternativesByLeg.map(
       (alternatives) => alternatives[routeIndex] ?? alternatives[0]
     );

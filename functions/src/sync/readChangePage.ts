@@ -1,4 +1,5 @@
 import { COLLECTION_NAMES, SYNC_PAGE_SIZE, type SyncEntry } from '@arrivolt/core';
+import { sortBy } from 'es-toolkit/array';
 import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { recordDocumentSchema } from './recordDocument';
@@ -31,7 +32,7 @@ export async function readChangePage(
       return docs.map((doc) => ({ collection, ...recordDocumentSchema.parse(doc.data()) }));
     })
   );
-  const changes = changesByCollection.flat().sort((a, b) => a.sequenceMs - b.sequenceMs);
+  const changes = sortBy(changesByCollection.flat(), ['sequenceMs']);
   const page = changes.slice(0, SYNC_PAGE_SIZE);
   const lastChange = page.at(-1);
   const hasMore = changes.length > page.length;

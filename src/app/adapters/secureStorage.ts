@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
 import * as SecureStore from 'expo-secure-store';
 import type { ReactNativeAsyncStorage } from 'firebase/auth';
 import { z } from 'zod';
@@ -24,7 +25,7 @@ function getChunkKey(key: string, slot: string, chunkIndex: number): string {
 }
 
 function listChunkKeys(key: string, { slot, chunkCount }: Manifest): string[] {
-  return Array.from({ length: chunkCount }, (_, chunkIndex) => getChunkKey(key, slot, chunkIndex));
+  return range(chunkCount).map((chunkIndex) => getChunkKey(key, slot, chunkIndex));
 }
 
 async function readManifest(key: string): Promise<Manifest | null> {

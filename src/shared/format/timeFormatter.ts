@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isThisYear } from 'date-fns/isThisYear';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 import { i18n } from '../i18n';
 
@@ -43,15 +44,10 @@ export function createTimeFormatter(locale: string): TimeFormatter {
     return (isThisYear(timeMs) ? dateFormat : fullDateFormat).format(timeMs);
   }
 
-  function formatDayLabel(timeMs: number): string {
-    const day = formatDay(timeMs);
-    return day.charAt(0).toUpperCase() + day.slice(1);
-  }
-
   return {
     formatDuration,
     formatTime: (timeMs) => timeFormat.format(timeMs),
     formatDay,
-    formatDayLabel,
+    formatDayLabel: (timeMs) => upperFirst(formatDay(timeMs)),
   };
 }

@@ -1,4 +1,6 @@
 import type { CollectionName, SyncRecord } from '@arrivolt/core';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { union } from 'es-toolkit/array/union';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { deviceStorage } from './deviceStorage';
@@ -45,10 +47,10 @@ interface RecordCollection<Item> extends EntryCollection {
 
 function createState<Item extends SyncRecord>(entries: RecordEntry<Item>[]): CollectionState<Item> {
   const entriesById = new Map(entries.map((entry) => [entry.record.id, entry]));
-  const records = [...entriesById.values()]
-    .flatMap(({ record }) => (isTombstone(record) ? [] : [record]))
-    .sort((a, b) => (a.id < b.id ? -1 : 1));
-  return { records, entries: entriesById };
+  const records = [...entriesById.values()].flatMap(({ record }) =>
+    isTombstone(record) ? [] : [record]
+  );
+  return { records: sortBy(records, ['id']), entries: entriesById };
 }
 
 export function createRecordCollection<Item extends SyncRecord>({
@@ -79,7 +81,7 @@ export function createRecordCollection<Item extends SyncRecord>({
 
   /** Also retries the earlier writes that failed. */
   async function persistEntries(ids: string[]): Promise<boolean> {
-    await Promise.all([...new Set([...ids, ...failedWriteIds])].map(persistEntry));
+    await Promise.all(union(ids, [...failedWriteIds]).map(persistEntry));
     return !ids.some((id) => failedWriteIds.has(id));
   }
 

@@ -1,16 +1,14 @@
 import type { Vehicle } from '@arrivolt/core';
-
-function compareActivePriority(a: Vehicle, b: Vehicle): number {
-  return (
-    Number(b.isActive) - Number(a.isActive) ||
-    Date.parse(b.updatedAt) - Date.parse(a.updatedAt) ||
-    (a.id < b.id ? -1 : 1)
-  );
-}
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 /** After a sync, any number of vehicles can have `isActive` set. Every device selects the same one. */
 export function selectActiveVehicle(vehicles: Vehicle[]): Vehicle | null {
-  return [...vehicles].sort(compareActivePriority)[0] ?? null;
+  const [activeVehicle] = orderBy(
+    vehicles,
+    ['isActive', (vehicle) => Date.parse(vehicle.updatedAt), 'id'],
+    ['desc', 'desc', 'asc']
+  );
+  return activeVehicle ?? null;
 }
 
 /** Returns the vehicle after `id`, or the first one when `id` is the last. */

@@ -1,4 +1,6 @@
 import { type Connector, CONNECTORS } from '@arrivolt/core';
+import { intersection } from 'es-toolkit/array/intersection';
+import { xor } from 'es-toolkit/array/xor';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +14,8 @@ export function ConnectorChips(): ReactElement {
   const { t } = useTranslation();
   const { field } = useController<VehicleFormValues, 'connectors'>({ name: 'connectors' });
 
-  function toggleConnector(toggledConnector: Connector): void {
-    const connectors = CONNECTORS.filter((connector) => {
-      const isSelected = field.value.includes(connector);
-      return connector === toggledConnector ? !isSelected : isSelected;
-    });
+  function toggleConnector(connector: Connector): void {
+    const connectors = intersection(CONNECTORS, xor(field.value, [connector]));
     if (connectors.length > 0) field.onChange(connectors);
     else showToast(t('vehicleEditor.charging.lastPlug'), 'error');
   }
