@@ -1,6 +1,6 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { Card, Divider, SectionTitle } from '@/shared/ui';
+import { Card, DividedRows, SectionTitle } from '@/shared/ui';
 
 interface ArticleSectionProps {
   title: string;
@@ -12,12 +12,7 @@ export function ArticleSection({ title, children }: ArticleSectionProps): ReactE
     <>
       <SectionTitle>{title}</SectionTitle>
       <Card className="px-4">
-        {Children.map(children, (row, index) => (
-          <>
-            {index > 0 && <Divider />}
-            {row}
-          </>
-        ))}
+        <DividedRows>{children}</DividedRows>
       </Card>
     </>
   );

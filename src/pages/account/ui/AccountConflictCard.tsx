@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { resolveAccountConflict } from '@/features/sync-data';
-import { Button, Card, Dialog, IconTile, Overlay, RowContent, Text } from '@/shared/ui';
+import { Button, Card, DialogOverlay, IconTile, RowContent, Text } from '@/shared/ui';
 
 import { replaceLocalData } from '../model/replaceLocalData';
 
@@ -30,19 +30,17 @@ export function AccountConflictCard(): ReactElement {
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
-        <Overlay onClose={closeDialog}>
-          <Dialog
-            isDestructive
-            title={t('account.conflict.confirmTitle')}
-            message={t('account.conflict.confirmMessage')}
-            confirmLabel={t('account.conflict.confirm')}
-            onCancel={closeDialog}
-            onConfirm={() => {
-              closeDialog();
-              void replaceLocalData();
-            }}
-          />
-        </Overlay>
+        <DialogOverlay
+          isDestructive
+          title={t('account.conflict.confirmTitle')}
+          message={t('account.conflict.confirmMessage')}
+          confirmLabel={t('account.conflict.confirm')}
+          onCancel={closeDialog}
+          onConfirm={() => {
+            closeDialog();
+            void replaceLocalData();
+          }}
+        />
       )}
     </Card>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Dialog, Overlay } from '@/shared/ui';
+import { Banner, DialogOverlay } from '@/shared/ui';
 
 import { reauthenticationSchema } from '../model/credentialSchemas';
 import { useAuthForm } from '../model/useAuthForm';
@@ -25,21 +25,19 @@ export function DeleteAccountDialog({ userId, onClose }: DeleteAccountDialogProp
   const errorKey = errorReason === 'wrongCredentials' ? 'wrongPassword' : errorReason;
 
   return (
-    <Overlay isDismissible={!isPending} onClose={onClose}>
-      <Dialog
-        isDestructive
-        title={t('account.accountDeletion.title')}
-        message={t('account.accountDeletion.message')}
-        confirmLabel={t('common.delete')}
-        isLoading={isPending}
-        onConfirm={submitForm}
-        onCancel={onClose}
-      >
-        <FormProvider {...form}>
-          <PasswordField isNewPassword={false} onSubmit={submitForm} />
-        </FormProvider>
-        {errorKey && <Banner tone="danger" title={t(`account.errors.${errorKey}`)} />}
-      </Dialog>
-    </Overlay>
+    <DialogOverlay
+      isDestructive
+      title={t('account.accountDeletion.title')}
+      message={t('account.accountDeletion.message')}
+      confirmLabel={t('common.delete')}
+      isLoading={isPending}
+      onConfirm={submitForm}
+      onCancel={onClose}
+    >
+      <FormProvider {...form}>
+        <PasswordField isNewPassword={false} onSubmit={submitForm} />
+      </FormProvider>
+      {errorKey && <Banner tone="danger" title={t(`account.errors.${errorKey}`)} />}
+    </DialogOverlay>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteCloudData } from '@/features/sync-data';
-import { Banner, Dialog, Overlay, showToast } from '@/shared/ui';
+import { Banner, DialogOverlay, showToast } from '@/shared/ui';
 
 import { getErrorReason } from '../model/accountError';
 
@@ -18,18 +18,16 @@ export function DeleteCloudDataDialog({ onClose }: { onClose: () => void }): Rea
   });
 
   return (
-    <Overlay isDismissible={!isPending} onClose={onClose}>
-      <Dialog
-        isDestructive
-        title={t('account.cloudDeletion.title')}
-        message={t('account.cloudDeletion.message')}
-        confirmLabel={t('common.delete')}
-        isLoading={isPending}
-        onConfirm={mutate}
-        onCancel={onClose}
-      >
-        {error && <Banner tone="danger" title={t(`account.errors.${getErrorReason(error)}`)} />}
-      </Dialog>
-    </Overlay>
+    <DialogOverlay
+      isDestructive
+      title={t('account.cloudDeletion.title')}
+      message={t('account.cloudDeletion.message')}
+      confirmLabel={t('common.delete')}
+      isLoading={isPending}
+      onConfirm={mutate}
+      onCancel={onClose}
+    >
+      {error && <Banner tone="danger" title={t(`account.errors.${getErrorReason(error)}`)} />}
+    </DialogOverlay>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useFormatter } from '@/entities/preferences';
 import { resumeSync, syncNow, type SyncState, type SyncStatus } from '@/features/sync-data';
-import { Button, Card, Dialog, IconTile, Overlay, RowContent, Text } from '@/shared/ui';
+import { Button, Card, DialogOverlay, IconTile, RowContent, Text } from '@/shared/ui';
 
 const STATE_TILES = {
   synced: { icon: 'cloud-check-outline', tone: 'success' },
@@ -71,18 +71,16 @@ export function SyncCard({
         onPress={isPaused ? () => setIsDialogOpen(true) : syncNow}
       />
       {isDialogOpen && (
-        <Overlay onClose={closeDialog}>
-          <Dialog
-            title={t('account.sync.resumeTitle')}
-            message={t('account.sync.resumeMessage')}
-            confirmLabel={t('account.sync.resume')}
-            onCancel={closeDialog}
-            onConfirm={() => {
-              closeDialog();
-              void resumeSync();
-            }}
-          />
-        </Overlay>
+        <DialogOverlay
+          title={t('account.sync.resumeTitle')}
+          message={t('account.sync.resumeMessage')}
+          confirmLabel={t('account.sync.resume')}
+          onCancel={closeDialog}
+          onConfirm={() => {
+            closeDialog();
+            void resumeSync();
+          }}
+        />
       )}
     </Card>
   );

@@ -1,5 +1,5 @@
 import type { RouteOption } from '@arrivolt/core';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useFormatter } from '@/entities/preferences';
 import { getWaypointLabel, WaypointBadge } from '@/entities/route';
 import { getTripOutline } from '@/features/manage-trip';
-import { Card, Divider, OptionRow, SectionTitle, Text } from '@/shared/ui';
+import { Card, DividedRows, OptionRow, SectionTitle, Text } from '@/shared/ui';
 
 import { getLoggableStops } from '../model/loggableStops';
 import type { RideInput } from '../model/rideSchema';
@@ -24,10 +24,10 @@ export function StopPicker({ route }: { route: RouteOption }): ReactElement {
     <View>
       <SectionTitle>{t('logRide.stopTitle', { origin })}</SectionTitle>
       <Card role="radiogroup" className="px-4">
-        {stops.map(({ waypoint, distanceM, arrivalPct }, legIndex) => (
-          <Fragment key={waypoint.id}>
-            {legIndex > 0 && <Divider />}
+        <DividedRows>
+          {stops.map(({ waypoint, distanceM, arrivalPct }, legIndex) => (
             <OptionRow
+              key={waypoint.id}
               leading={<WaypointBadge kind={waypoint.kind} number={legIndex + 1} />}
               title={getWaypointLabel(waypoint, t)}
               subtitle={t('logRide.stopEstimate', {
@@ -37,8 +37,8 @@ export function StopPicker({ route }: { route: RouteOption }): ReactElement {
               isSelected={legIndex === field.value}
               onPress={() => field.onChange(legIndex)}
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedRows>
       </Card>
       {stops.length < route.legs.length && (
         <Text variant="overline" color="textSecondary" className="px-1 pt-2">

@@ -1,8 +1,8 @@
 import type { Place } from '@arrivolt/core';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Divider } from '@/shared/ui';
+import { DividedRows } from '@/shared/ui';
 
 import { PlaceAttribution } from './PlaceAttribution';
 import { PlaceRow } from './PlaceRow';
@@ -17,16 +17,16 @@ export function PlaceList({ places, recentPlaces, onSelect }: PlaceListProps): R
   return (
     <View className="gap-3">
       <View>
-        {places.map((place, index) => (
-          <Fragment key={`${place.label} ${place.lat} ${place.lng}`}>
-            {index > 0 && <Divider />}
+        <DividedRows>
+          {places.map((place) => (
             <PlaceRow
+              key={`${place.label} ${place.lat} ${place.lng}`}
               place={place}
               icon={recentPlaces.includes(place) ? 'history' : 'map-marker-outline'}
               onSelect={onSelect}
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedRows>
       </View>
       <PlaceAttribution />
     </View>

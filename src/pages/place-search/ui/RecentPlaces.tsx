@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { clearRecentPlaces, useRecentPlaces } from '@/entities/trip';
 import { useIsOffline } from '@/shared/api';
-import { Dialog, EmptyState, IconTile, Overlay, Text } from '@/shared/ui';
+import { DialogOverlay, EmptyState, IconTile, Text } from '@/shared/ui';
 
 import { PlaceList } from './PlaceList';
 
@@ -50,16 +50,14 @@ export function RecentPlaces({
       </View>
       <PlaceList places={places} recentPlaces={places} onSelect={onSelect} />
       {isConfirming && (
-        <Overlay onClose={() => setIsConfirming(false)}>
-          <Dialog
-            title={t('placeSearch.recent.confirmTitle')}
-            message={t('placeSearch.recent.confirmMessage')}
-            confirmLabel={t('placeSearch.recent.confirm')}
-            isDestructive
-            onConfirm={clearRecentPlaces}
-            onCancel={() => setIsConfirming(false)}
-          />
-        </Overlay>
+        <DialogOverlay
+          title={t('placeSearch.recent.confirmTitle')}
+          message={t('placeSearch.recent.confirmMessage')}
+          confirmLabel={t('placeSearch.recent.confirm')}
+          isDestructive
+          onConfirm={clearRecentPlaces}
+          onCancel={() => setIsConfirming(false)}
+        />
       )}
     </View>
   );

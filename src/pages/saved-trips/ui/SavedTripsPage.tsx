@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTrips } from '@/entities/trip';
-import { Dialog, OfflineBanner, Overlay, TabScreen } from '@/shared/ui';
+import { DialogOverlay, OfflineBanner, TabScreen } from '@/shared/ui';
 
 import { useTripOpening } from '../model/useTripOpening';
 import { EmptyTrips } from './EmptyTrips';
@@ -25,15 +25,13 @@ export function SavedTripsPage(): ReactElement {
       )}
       {menuTrip && <TripMenu trip={menuTrip} onClose={() => setMenuTrip(null)} />}
       {pendingTrip && (
-        <Overlay onClose={cancelRequest}>
-          <Dialog
-            title={t('savedTrips.replaceDraft.title', { name: pendingTrip.name })}
-            message={t('savedTrips.replaceDraft.message')}
-            confirmLabel={t('savedTrips.replaceDraft.confirm')}
-            onConfirm={() => openTrip(pendingTrip)}
-            onCancel={cancelRequest}
-          />
-        </Overlay>
+        <DialogOverlay
+          title={t('savedTrips.replaceDraft.title', { name: pendingTrip.name })}
+          message={t('savedTrips.replaceDraft.message')}
+          confirmLabel={t('savedTrips.replaceDraft.confirm')}
+          onConfirm={() => openTrip(pendingTrip)}
+          onCancel={cancelRequest}
+        />
       )}
     </TabScreen>
   );

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useAppNavigation } from '../../navigation';
-import { Dialog } from './Dialog';
-import { Overlay } from './Overlay';
+import { DialogOverlay } from './DialogOverlay';
 
 /** Asks before a screen closes by its own button, the back gesture or Android's back button. */
 export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
@@ -24,19 +23,17 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
 
   if (!pendingAction) return null;
   return (
-    <Overlay onClose={closeDialog}>
-      <Dialog
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        isDestructive
-        onConfirm={() => {
-          closeDialog();
-          navigation.dispatch(pendingAction);
-        }}
-        onCancel={closeDialog}
-      />
-    </Overlay>
+    <DialogOverlay
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      isDestructive
+      onConfirm={() => {
+        closeDialog();
+        navigation.dispatch(pendingAction);
+      }}
+      onCancel={closeDialog}
+    />
   );
 }

@@ -1,8 +1,8 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { CatalogModel } from '@/entities/vehicle';
-import { Card, Divider, SectionTitle } from '@/shared/ui';
+import { Card, DividedRows, SectionTitle } from '@/shared/ui';
 
 import type { MakerGroup } from '../../model/catalogSearch';
 import { ModelRow } from './ModelRow';
@@ -17,12 +17,11 @@ export function MakerSection({ group, onSelect }: MakerSectionProps): ReactEleme
     <View className="px-4">
       <SectionTitle>{group.maker}</SectionTitle>
       <Card className="px-4">
-        {group.models.map((model, index) => (
-          <Fragment key={model.id}>
-            {index > 0 && <Divider />}
-            <ModelRow model={model} onSelect={onSelect} />
-          </Fragment>
-        ))}
+        <DividedRows>
+          {group.models.map((model) => (
+            <ModelRow key={model.id} model={model} onSelect={onSelect} />
+          ))}
+        </DividedRows>
       </Card>
     </View>
   );
