@@ -1,4 +1,6 @@
+export { getConnectorText } from './model/connectorText';
 export { getCompactFractionDigits } from './model/distancePrecision';
+export { getShortfallText } from './model/shortfallText';
 export { STATUS_STYLES } from './model/statusStyles';
 export { getStopNumber, getWaypointLabel } from './model/waypointLabel';
 export { getWindText } from './model/windText';

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { useFormatter } from '@/entities/preferences';
+import { getCompactFractionDigits } from '@/entities/route';
 import { useDraft } from '@/entities/trip';
 import { type IconName, IconTile, RowContent, Text } from '@/shared/ui';
 
@@ -12,8 +13,6 @@ interface PlaceRowProps {
   subtitle?: string;
   onSelect: (place: Place) => void;
 }
-
-const MAX_FRACTIONAL_DISTANCE_M = 10_000;
 
 /** Shows the straight-line distance from the trip's origin. */
 export function PlaceRow({
@@ -25,7 +24,7 @@ export function PlaceRow({
   const { formatDistance } = useFormatter();
   const { origin } = useDraft();
   const distanceM = origin ? getDistanceM(origin, place) : 0;
-  const fractionDigits = distanceM < MAX_FRACTIONAL_DISTANCE_M ? 1 : 0;
+  const fractionDigits = getCompactFractionDigits(distanceM);
   const distance = distanceM > 0 ? formatDistance(distanceM, fractionDigits).text : null;
   return (
     <Pressable

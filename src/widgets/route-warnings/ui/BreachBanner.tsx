@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/entities/preferences';
-import { getWaypointLabel, STATUS_STYLES } from '@/entities/route';
+import { getShortfallText, getWaypointLabel, STATUS_STYLES } from '@/entities/route';
 import { Banner } from '@/shared/ui';
 
 interface BreachBannerProps {
@@ -14,17 +14,16 @@ interface BreachBannerProps {
 
 export function BreachBanner({ breach, reservePct, children }: BreachBannerProps): ReactElement {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatter();
+  const formatter = useFormatter();
   const stop = getWaypointLabel(breach.waypoint, t);
 
   if (breach.arrivalPct < 0) {
-    const shortfall = formatPercent(-breach.arrivalPct, 1).text;
     return (
       <Banner
         tone="danger"
         icon={STATUS_STYLES.unreachable.icon}
         title={t('routeWarnings.outOfRange.title', { stop })}
-        message={t('routeWarnings.outOfRange.shortfall', { shortfall })}
+        message={getShortfallText(breach.arrivalPct, t, formatter)}
       >
         {children}
       </Banner>
@@ -35,8 +34,8 @@ export function BreachBanner({ breach, reservePct, children }: BreachBannerProps
       tone="warning"
       title={stop}
       message={t('routeWarnings.belowReserve', {
-        arrival: formatPercent(breach.arrivalPct, 1).text,
-        reserve: formatPercent(reservePct).text,
+        arrival: formatter.formatPercent(breach.arrivalPct, 1).text,
+        reserve: formatter.formatPercent(reservePct).text,
       })}
     >
       {children}

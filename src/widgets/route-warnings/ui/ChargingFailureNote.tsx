@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getConnectorText } from '@/entities/route';
 import type { ColorName } from '@/shared/theme';
 import { Icon, type IconName, Text } from '@/shared/ui';
 
@@ -27,13 +28,12 @@ export function ChargingFailureNote({
   color,
 }: ChargingFailureNoteProps): ReactElement {
   const { t } = useTranslation();
-  const plugs = nearbyConnectors.map((connector) => t(`vehicle.connectors.${connector}`));
   return (
     <View className="w-full flex-row gap-1 pb-1">
       <Icon name={FAILURE_ICONS[failure]} size={17} color={color} />
       <Text variant="footnoteStrong" color={color} className="flex-1">
         {t(`routeWarnings.charging.${failure}`, {
-          plugs: plugs.join(' / '),
+          plugs: getConnectorText(nearbyConnectors, t),
           maxStopCount: String(MAX_CHARGING_STOP_COUNT),
         })}
       </Text>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/entities/preferences';
-import { StatusBadge } from '@/entities/route';
+import { getShortfallText, StatusBadge } from '@/entities/route';
 import { Text } from '@/shared/ui';
 
 interface BreachNoticeProps {
@@ -14,15 +14,13 @@ interface BreachNoticeProps {
 
 export function BreachNotice({ arrivalPct, status }: BreachNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatter();
+  const formatter = useFormatter();
   return (
     <View accessible className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <StatusBadge status={status} />
       {status === 'unreachable' && (
         <Text variant="footnoteStrong" color="danger">
-          {t('routeWarnings.outOfRange.shortfall', {
-            shortfall: formatPercent(-arrivalPct, 1).text,
-          })}
+          {getShortfallText(arrivalPct, t, formatter)}
         </Text>
       )}
     </View>

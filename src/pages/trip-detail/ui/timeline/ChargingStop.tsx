@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getConnectorText } from '@/entities/route';
 import { excludeCharger } from '@/entities/trip';
 import { usePlanTrip } from '@/features/plan-trip';
 import { useIsOffline } from '@/shared/api';
@@ -16,7 +17,6 @@ export function ChargingStop({ entry, results }: WaypointProps): ReactElement {
   const isOffline = useIsOffline();
   const { state, canPlan, startPlanning } = usePlanTrip();
   const { chargerId, connectors = [] } = entry.waypoint;
-  const connectorNames = connectors.map((connector) => t(`vehicle.connectors.${connector}`));
 
   function replaceCharger(): void {
     if (chargerId === undefined) return;
@@ -28,7 +28,7 @@ export function ChargingStop({ entry, results }: WaypointProps): ReactElement {
     <>
       <WaypointHeader entry={entry} results={results}>
         {connectors.length > 0 ? (
-          <IconLabel icon="power-plug-outline" label={connectorNames.join(' / ')} />
+          <IconLabel icon="power-plug-outline" label={getConnectorText(connectors, t)} />
         ) : (
           <IconLabel icon="help-circle-outline" label={t('tripDetail.charging.unknownPlug')} />
         )}
