@@ -4,5 +4,6 @@ export {
   REQUEST_TIMEOUT_MS,
   type TokenOptions,
 } from './apiClient';
+export { createUnnamedPlace, fetchPlaceAt } from './placeLookup';
 export { queryClient } from './queryClient';
 export { useIsOffline } from './useIsOffline';

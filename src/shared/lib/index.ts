@@ -1,4 +1,3 @@
-export { createUnnamedPlace, fetchPlaceAt } from './placeLookup';
 export { useBottomInset } from './useBottomInset';
 export { useHasLargeText } from './useHasLargeText';
 export { useLayoutHeight } from './useLayoutHeight';

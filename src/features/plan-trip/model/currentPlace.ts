@@ -2,8 +2,8 @@ import type { Place } from '@arrivolt/core';
 import { useMutation } from '@tanstack/react-query';
 
 import { getPreferences } from '@/entities/preferences';
+import { fetchPlaceAt } from '@/shared/api';
 import { type AppDependencies, useDependencies } from '@/shared/dependencies';
-import { fetchPlaceAt } from '@/shared/lib';
 
 export type LocationFailure = 'denied' | 'unavailable';
 type CurrentPlaceResult = { status: 'found'; place: Place } | { status: LocationFailure };

@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { usePreferences } from '@/entities/preferences';
+import { createUnnamedPlace, fetchPlaceAt } from '@/shared/api';
 import { useDependencies } from '@/shared/dependencies';
-import { createUnnamedPlace, fetchPlaceAt } from '@/shared/lib';
 
 interface PlaceLookup {
   /** Unnamed until the lookup succeeds, so the rider never has to wait for it. */
