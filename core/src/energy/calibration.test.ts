@@ -7,6 +7,7 @@ async function logRide(overrides, api = createRoadApi()) {
   const route = await planRoadRoute([0, 20, 30], {}, api);
   return calibrateVehicle({
     vehicle: createVehicle(),
+    plannedVehicle: createVehicle(),
     route,
     startChargePct: 100,
     legIndex: 0,

@@ -16,8 +16,8 @@ const SOLVER_STEPS_PER_WH_KM = 1000;
 interface LoggedRide {
   /** The vehicle with its current figures. */
   vehicle: Vehicle;
-  /** The vehicle as it was when `route` was estimated. Defaults to `vehicle`. */
-  plannedVehicle?: Vehicle;
+  /** The vehicle as it was when `route` was estimated. */
+  plannedVehicle: Vehicle;
   route: RouteOption;
   startChargePct: number;
   /** The leg at whose end the rider read `actualArrivalPct`. */
@@ -41,7 +41,7 @@ export function getLoggableLegCount({ legs }: Pick<RouteOption, 'legs'>): number
 
 /** Returns null when no valid `consumptionWhKm` makes `vehicle` use `usedPct` on the ride. */
 function solveConsumptionWhKm(
-  { vehicle, plannedVehicle = vehicle, route, legIndex }: LoggedRide,
+  { vehicle, plannedVehicle, route, legIndex }: LoggedRide,
   usedPct: number
 ): number | null {
   const legs = route.legs.slice(0, legIndex + 1);
