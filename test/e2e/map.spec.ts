@@ -3,6 +3,8 @@ import { expect, test } from '@playwright/test';
 import { createDailyScooter } from '../factories/demoTrip';
 import { createDraftEntries } from '../support/tripEntries';
 import { getButton, openApp, tapButton } from './support/app';
+import { waitForStableBox } from './support/layout';
+import { waitForSheet } from './support/sheet';
 import { dragByTouch } from './support/touch';
 
 const HANDLE_LABEL = 'Expand or collapse the panel';
@@ -25,8 +27,8 @@ async function getHandleY(page) {
   return (await getButton(page, HANDLE_LABEL).boundingBox()).y;
 }
 
-/** Moves a finger from each of `startPoints` to the point at the same index of `endPoints`. */
-async function moveFingers(page, startPoints, endPoints) {
+/** Moves a touch from each of `startPoints` to the point at the same index of `endPoints`. */
+async function moveTouchPoints(page, startPoints, endPoints) {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: startPoints });
   await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: endPoints });
@@ -36,14 +38,15 @@ async function moveFingers(page, startPoints, endPoints) {
 test.beforeEach(async ({ page }) => {
   await openApp(page, { vehicles: [createDailyScooter()], storageEntries: createDraftEntries() });
   await expect(getButton(page, 'Add stop')).toBeInViewport();
-  // A trial tap waits until the sheet has stopped moving.
-  await getButton(page, HANDLE_LABEL).tap({ trial: true });
+  await waitForSheet(page);
+  // The camera fits the trip again after the sheet has moved.
+  await waitForStableBox(page.getByRole('img', { name: 'Start on the map' }));
 });
 
 test('a drag pans the map', async ({ page }) => {
   const fittedY = await getOriginY(page);
 
-  await moveFingers(page, [{ x: 80, y: 300 }], [{ x: 80, y: 200 }]);
+  await moveTouchPoints(page, [{ x: 80, y: 300 }], [{ x: 80, y: 200 }]);
 
   await expect.poll(() => getOriginY(page)).toBeCloseTo(fittedY - 100, 0);
 });
@@ -52,7 +55,7 @@ test('a pinch zooms the map', async ({ page }) => {
   const fittedSpacing = await getStopSpacing(page);
   const createPoints = (xPositions) => xPositions.map((x) => ({ x, y: 250 }));
 
-  await moveFingers(page, createPoints([150, 250]), createPoints([100, 300]));
+  await moveTouchPoints(page, createPoints([150, 250]), createPoints([100, 300]));
 
   await expect.poll(() => getStopSpacing(page)).toBeCloseTo(2 * fittedSpacing, 0);
 });

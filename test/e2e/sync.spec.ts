@@ -35,6 +35,15 @@ async function addVehicle(page, name) {
   await tapButton(page, 'Save');
 }
 
+function waitForUpload(page, recordName) {
+  return page.waitForResponse(
+    (response) =>
+      response.url().endsWith('/sync') && response.request().postData()?.includes(recordName)
+  );
+}
+
+test.afterEach(({ browser }) => Promise.all(browser.contexts().map((context) => context.close())));
+
 test('check 11: a vehicle added on one device appears on the other', async ({ browser }) => {
   const credentials = await createAccountUser();
   const firstDevice = await openSignedInDevice(browser, credentials);
@@ -42,7 +51,7 @@ test('check 11: a vehicle added on one device appears on the other', async ({ br
   await openTabFromAccount(firstDevice, 'Garage');
 
   await Promise.all([
-    firstDevice.waitForResponse('**/sync'),
+    waitForUpload(firstDevice, 'City runabout'),
     addVehicle(firstDevice, 'City runabout'),
   ]);
   await tapButton(secondDevice, 'Sync now');

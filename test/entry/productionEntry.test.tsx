@@ -24,6 +24,9 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: async () => ({ status: 'undetermined' }),
 }));
 
+// The entry uses the real Firebase SDK, which must not reach Google's servers.
+globalThis.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
+
 let RootComponent;
 
 // Sentry starts an interval while it loads, so the entry loads after the fake clock is installed.

@@ -28,3 +28,8 @@ console.warn = (message, ...details) => {
 beforeAll(() => {
   jest.useFakeTimers();
 });
+
+// The time has no offset, so "today" and "yesterday" are the same days in every time zone.
+beforeEach(() => {
+  jest.setSystemTime(new Date('2027-05-10T12:00'));
+});

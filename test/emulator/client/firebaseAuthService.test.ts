@@ -15,7 +15,7 @@ import { adminAuth } from '../support/admin';
 import { API_URL } from '../support/requests';
 import { createAccountUser } from '../support/users';
 
-function createService(timeoutMs) {
+function createService(timeoutMs = 60_000) {
   // The SDK keeps a session for each app name, even after deleteApp.
   const auth = getAuth(initializeApp(FIREBASE_OPTIONS, randomUUID()));
   connectAuthEmulator(auth, getAuthEmulatorUrl(LOOPBACK_HOST), { disableWarnings: true });

@@ -27,7 +27,7 @@ beforeAll(async () => {
   setLogLevel('error');
   environment = await initializeTestEnvironment({
     projectId: 'demo-arrivolt',
-    firestore: { rules: readFileSync('firestore.rules', 'utf8') },
+    firestore: { rules: readFileSync(require.resolve('../../../firestore.rules'), 'utf8') },
   });
   await environment.withSecurityRulesDisabled(async (context) => {
     const firestore = context.firestore();

@@ -1,4 +1,6 @@
-export const API_URL = 'http://127.0.0.1:5001/demo-arrivolt/us-central1/api';
+import { getApiEmulatorUrl, LOOPBACK_HOST } from '../../../dev/emulators/addresses';
+
+export const API_URL = getApiEmulatorUrl(LOOPBACK_HOST);
 
 interface PostOptions {
   /** Without it, the request has no Authorization header. */

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-const AUTH_API_URL = 'http://127.0.0.1:9099/identitytoolkit.googleapis.com/v1';
+import { getAuthEmulatorUrl, LOOPBACK_HOST } from '../../../dev/emulators/addresses';
+
+const AUTH_API_URL = `${getAuthEmulatorUrl(LOOPBACK_HOST)}/identitytoolkit.googleapis.com/v1`;
 
 export interface TestUser {
   uid: string;
   idToken: string;
 }
 
-async function signUp(credentials: object): Promise<TestUser> {
+async function createUser(credentials: object): Promise<TestUser> {
   const response = await fetch(`${AUTH_API_URL}/accounts:signUp?key=emulator`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
@@ -21,9 +23,9 @@ async function signUp(credentials: object): Promise<TestUser> {
 
 export async function createAccountUser(email = `${randomUUID()}@example.com`) {
   const credentials = { email, password: randomUUID() };
-  return { ...(await signUp(credentials)), ...credentials };
+  return { ...(await createUser(credentials)), ...credentials };
 }
 
 export function createAnonymousUser() {
-  return signUp({});
+  return createUser({});
 }

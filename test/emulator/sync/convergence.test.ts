@@ -4,6 +4,10 @@ import { createAccountUser } from '../support/users';
 import { createDevice, dropRequest, dropResponse, syncInOrder, YEAR_MS } from './device';
 
 const CLOCK_OFFSETS_MS = [0, YEAR_MS, -YEAR_MS];
+/** The test sends its requests to the emulators in sequence, which is slow under load. */
+const TEST_TIMEOUT_MS = 180_000;
+
+jest.setTimeout(TEST_TIMEOUT_MS);
 
 function syncWithInterceptors(device, ...interceptors) {
   device.interceptRequests(...interceptors);
