@@ -29,7 +29,7 @@ it.each([
   expect(search.outcome).toBe(expected);
 });
 
-it('leaves the calls without a fault alone', async () => {
+it('does not affect a call without a fault', async () => {
   const providers = injectFaults(fakeProviders, { fetchRoutes: FAILURE });
 
   expect(await providers.searchPlaces(REQUEST)).toHaveLength(1);

@@ -2,16 +2,27 @@ import { createBatterySettings, planRoadRoute } from '../../../test/factories/ro
 import { createVehicle } from '../../../test/factories/vehicle';
 import { applyChargeTarget, recalculateRoute } from './recalculation';
 
-const COMMUTE = [0, { km: 20, chargeTargetPct: 80 }, 0];
+const ROUND_TRIP = [0, { km: 20, chargeTargetPct: 80 }, 0];
 
 describe('recalculateRoute', () => {
+  it('updates the arrivals and the dwell for a new start charge', async () => {
+    const route = await planRoadRoute(ROUND_TRIP);
+
+    const { legs } = recalculateRoute(route, createBatterySettings({ startChargePct: 75 }));
+
+    expect(legs).toMatchObject([
+      { arrivalPct: 25, dwellS: 660 },
+      { arrivalPct: 30, dwellS: 0 },
+    ]);
+  });
+
   it('equals a new plan with the same settings', async () => {
     const overrides = { startChargePct: 75, reservePct: 20 };
-    const route = await planRoadRoute(COMMUTE);
+    const route = await planRoadRoute(ROUND_TRIP);
 
     const recalculatedRoute = recalculateRoute(route, createBatterySettings(overrides));
 
-    expect(recalculatedRoute).toEqual(await planRoadRoute(COMMUTE, overrides));
+    expect(recalculatedRoute).toEqual(await planRoadRoute(ROUND_TRIP, overrides));
   });
 
   it.each([
@@ -42,7 +53,7 @@ describe('recalculateRoute', () => {
   });
 
   it('stays unreachable when a charge follows an empty battery', async () => {
-    const route = await planRoadRoute(COMMUTE);
+    const route = await planRoadRoute(ROUND_TRIP);
 
     const { status } = recalculateRoute(route, createBatterySettings({ startChargePct: 40 }));
 
@@ -50,7 +61,7 @@ describe('recalculateRoute', () => {
   });
 
   it('counts dwell from 0 % when arrivalPct is negative', async () => {
-    const route = await planRoadRoute(COMMUTE);
+    const route = await planRoadRoute(ROUND_TRIP);
 
     const { legs } = recalculateRoute(route, createBatterySettings({ startChargePct: 40 }));
 
@@ -59,16 +70,16 @@ describe('recalculateRoute', () => {
 });
 
 describe('applyChargeTarget', () => {
-  async function chargeAtWork(targetPct, settings = createBatterySettings()) {
-    return applyChargeTarget(await planRoadRoute(COMMUTE), 'waypoint-1', targetPct, settings);
+  async function applyTargetAtFirstStop(targetPct, settings = createBatterySettings()) {
+    return applyChargeTarget(await planRoadRoute(ROUND_TRIP), 'waypoint-1', targetPct, settings);
   }
 
   it('starts the next leg from the target', async () => {
-    expect((await chargeAtWork(100)).legs[1].arrivalPct).toBe(50);
+    expect((await applyTargetAtFirstStop(100)).legs[1].arrivalPct).toBe(50);
   });
 
   it('stores the target on the waypoint', async () => {
-    expect((await chargeAtWork(100)).waypoints[1].chargeTargetPct).toBe(100);
+    expect((await applyTargetAtFirstStop(100)).waypoints[1].chargeTargetPct).toBe(100);
   });
 
   it.each([
@@ -77,13 +88,13 @@ describe('applyChargeTarget', () => {
   ])('charges from 50 %% to 80 %% at %d kW in %d s', async (chargerPowerKw, expectedS) => {
     const settings = createBatterySettings({ vehicle: createVehicle({ chargerPowerKw }) });
 
-    expect((await chargeAtWork(80, settings)).legs[0].dwellS).toBe(expectedS);
+    expect((await applyTargetAtFirstStop(80, settings)).legs[0].dwellS).toBe(expectedS);
   });
 
   it.each([40, null])(
     'adds no charge and no time for target %p after arriving with 50 %%',
     async (targetPct) => {
-      expect((await chargeAtWork(targetPct)).legs).toMatchObject([
+      expect((await applyTargetAtFirstStop(targetPct)).legs).toMatchObject([
         { dwellS: 0 },
         { arrivalPct: 0 },
       ]);
@@ -91,7 +102,7 @@ describe('applyChargeTarget', () => {
   );
 
   it('changes nothing for a waypoint of another route', async () => {
-    const route = await planRoadRoute(COMMUTE);
+    const route = await planRoadRoute(ROUND_TRIP);
 
     expect(applyChargeTarget(route, 'other', 100, createBatterySettings())).toEqual(route);
   });

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { createElevationProfile } from './elevationProfile';
 
 /** Holds each level for five samples, so that smoothing preserves it. */
-function createPlateaus(levelsM) {
+function repeatLevels(levelsM) {
   return levelsM.flatMap((levelM) => Array(5).fill(levelM));
 }
 
@@ -38,7 +38,7 @@ describe('createElevationProfile', () => {
     { levelsM: [0, 800, 0], climbM: 800, descentM: 800 },
     { levelsM: [0, 4], climbM: 4, descentM: 0 },
   ])('counts +$climbM/-$descentM m for levels $levelsM', ({ levelsM, climbM, descentM }) => {
-    expect(createElevationProfile(createPlateaus(levelsM)).at(-1)).toMatchObject({
+    expect(createElevationProfile(repeatLevels(levelsM)).at(-1)).toMatchObject({
       climbM,
       descentM,
     });

@@ -5,12 +5,12 @@ import { planTrip } from './planTrip';
 
 const chargingRequest = createRoadRequest([0, 50], { autoCharge: true });
 
-function waitForever() {
+function createPendingPromise() {
   return new Promise(() => undefined);
 }
 
 /** Starts a plan that needs a charging stop, and cancels it while `callName` is pending. */
-async function cancelDuring(callName) {
+async function cancelPlanDuring(callName) {
   const api = createRoadApi({ chargers: [createRoadCharger(30)] });
   const respond = api[callName].getMockImplementation();
   api[callName].mockImplementation(
@@ -44,13 +44,13 @@ describe('steps', () => {
   });
 
   it('requests chargers while the weather is still pending', async () => {
-    const { api } = await cancelDuring('fetchWeather');
+    const { api } = await cancelPlanDuring('fetchWeather');
 
     expect(api.fetchChargers).toHaveBeenCalledTimes(1);
   });
 
   it('does not wait for chargers that no route needs', async () => {
-    const api = { ...createRoadApi(), fetchChargers: waitForever };
+    const api = { ...createRoadApi(), fetchChargers: createPendingPromise };
 
     const [route] = await planTrip(createRoadRequest([0, 10], { autoCharge: true }), api);
 
@@ -62,17 +62,17 @@ describe.each(['fetchRoutes', 'fetchWeather', 'fetchChargers'])(
   'cancellation during %s',
   (callName) => {
     it('rejects without waiting for the response', async () => {
-      expect((await cancelDuring(callName)).error.name).toBe('AbortError');
+      expect((await cancelPlanDuring(callName)).error.name).toBe('AbortError');
     });
 
     it('aborts the pending request', async () => {
-      const { api } = await cancelDuring(callName);
+      const { api } = await cancelPlanDuring(callName);
 
       expect(api[callName].mock.calls[0][1].signal.aborted).toBe(true);
     });
 
     it('does not route again when the response still arrives', async () => {
-      const { api } = await cancelDuring(callName);
+      const { api } = await cancelPlanDuring(callName);
 
       await jest.runAllTimersAsync();
 
@@ -100,7 +100,7 @@ describe('the weather timer', () => {
 
   it('is cleared when the plan fails first', async () => {
     const api = createRoadApi({ getLegOverrides: () => ({ elevationsM: null }) });
-    api.fetchWeather.mockImplementation(waitForever);
+    api.fetchWeather.mockImplementation(createPendingPromise);
     api.fetchElevations.mockRejectedValue(new ApiError('upstreamError', 'Status 500'));
 
     await planTrip(chargingRequest, api).catch(() => undefined);

@@ -3,27 +3,27 @@ import { XMLParser } from 'fast-xml-parser';
 import { planRoadRoute } from '../../../test/factories/roadPlan';
 import { createGpx, createGpxFileName } from './gpx';
 
-async function exportAndParse(name, positions = [0, 10]) {
+async function createParsedGpx(name, positions = [0, 10]) {
   const xml = createGpx({ name, route: await planRoadRoute(positions) });
   return new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' }).parse(xml).gpx;
 }
 
 describe('createGpx', () => {
   it('declares GPX 1.1', async () => {
-    expect(await exportAndParse('Lake day')).toMatchObject({
+    expect(await createParsedGpx('Lake day')).toMatchObject({
       version: '1.1',
       xmlns: 'http://www.topografix.com/GPX/1/1',
     });
   });
 
   it('lists the named waypoints in order', async () => {
-    const { wpt } = await exportAndParse('Lake day', [0, 20, 10]);
+    const { wpt } = await createParsedGpx('Lake day', [0, 20, 10]);
 
     expect(wpt.map((waypoint) => waypoint.name)).toEqual(['Km 0', 'Km 20', 'Km 10']);
   });
 
   it('writes the polyline as a track', async () => {
-    const { trk } = await exportAndParse('Lake day');
+    const { trk } = await createParsedGpx('Lake day');
 
     expect(trk.trkseg.trkpt).toEqual([
       { lat: '45.000000', lon: '11.000000' },
@@ -32,7 +32,7 @@ describe('createGpx', () => {
   });
 
   it('writes a small coordinate without an exponent', async () => {
-    const { wpt } = await exportAndParse('Meridian', [
+    const { wpt } = await createParsedGpx('Meridian', [
       { km: 0, lng: 1e-7 },
       { km: 10, lng: 0 },
     ]);
@@ -43,7 +43,7 @@ describe('createGpx', () => {
   it.each(['Bar <Sole> & 湖', `L'"Oasi" &amp; ]]>`, 'Caffè 🛵'])(
     'preserves the name %s',
     async (name) => {
-      const { trk, wpt } = await exportAndParse(name, [0, { km: 10, label: name }]);
+      const { trk, wpt } = await createParsedGpx(name, [0, { km: 10, label: name }]);
 
       expect([trk.name, wpt[1].name]).toEqual([name, name]);
     }

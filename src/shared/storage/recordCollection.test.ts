@@ -75,6 +75,13 @@ it('replaces a deleted record with a tombstone that keeps no other field', async
 
   const { record } = JSON.parse(storage.items.get('vehicles/a')).data;
   expect(record).toEqual({ id: 'a', updatedAt: NOW, deleted: true });
+});
+
+it('omits a deleted record from the list', async () => {
+  const collection = await loadCollection(createSeededStorage());
+
+  await collection.deleteRecord('a');
+
   expect(listIds(collection)).toEqual(['b']);
 });
 
@@ -139,10 +146,15 @@ describe('a failed write', () => {
     return { storage, collection, isSaved };
   }
 
-  it('is reported to the caller and to subscribers', async () => {
+  it('is reported to the caller', async () => {
     const { isSaved } = await failToSaveRecord();
 
     expect(isSaved).toBe(false);
+  });
+
+  it('is reported to subscribers', async () => {
+    await failToSaveRecord();
+
     expect(onError).toHaveBeenCalledWith(expect.objectContaining({ kind: 'writeFailed' }));
   });
 

@@ -46,16 +46,32 @@ it('keeps the last value when an earlier write is slower', async () => {
   expect(await count.read()).toBe(2);
 });
 
-it('reports a failed read and leaves the value stored', async () => {
-  const storage = createMemoryStorage();
-  const count = createStoredCount(storage);
-  await count.write(1);
-  const onError = jest.fn();
-  subscribeToStorageErrors(onError);
-  jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
+describe('a failed read', () => {
+  let count;
 
-  const values = [await count.read(), await count.read()];
+  beforeEach(async () => {
+    const storage = createMemoryStorage();
+    count = createStoredCount(storage);
+    await count.write(1);
+    jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
+  });
 
-  expect(values).toEqual([null, 1]);
-  expect(onError).toHaveBeenCalledWith(expect.objectContaining({ kind: 'readFailed' }));
+  it('returns null', async () => {
+    expect(await count.read()).toBeNull();
+  });
+
+  it('leaves the value stored', async () => {
+    await count.read();
+
+    expect(await count.read()).toBe(1);
+  });
+
+  it('is reported to subscribers', async () => {
+    const onError = jest.fn();
+    subscribeToStorageErrors(onError);
+
+    await count.read();
+
+    expect(onError).toHaveBeenCalledWith(expect.objectContaining({ kind: 'readFailed' }));
+  });
 });

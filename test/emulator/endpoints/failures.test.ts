@@ -15,7 +15,7 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
-async function searchWith(dependencies) {
+async function postGeocodeRequest(dependencies) {
   const apiUrl = await startInProcessApi(dependencies);
   const { idToken } = await createAnonymousUser();
   return postJson('/geocode', { query: 'Via Roma 10', locationBias: VERONA }, { apiUrl, idToken });
@@ -33,11 +33,11 @@ it.each([
 ])('answers %s with %d', async (code, status) => {
   const providers = injectFaults(fakeProviders, { searchPlaces: { errorCode: code } });
 
-  expect(await searchWith(providers)).toMatchObject({ status, body: { error: { code } } });
+  expect(await postGeocodeRequest(providers)).toMatchObject({ status, body: { error: { code } } });
 });
 
 it('answers an unexpected error with 500 and no detail', async () => {
-  expect(await searchWith({ searchPlaces: throwErrorWithRequest })).toEqual({
+  expect(await postGeocodeRequest({ searchPlaces: throwErrorWithRequest })).toEqual({
     status: 500,
     body: { error: { code: 'internalError', message: 'Unexpected server error' } },
   });
@@ -46,13 +46,13 @@ it('answers an unexpected error with 500 and no detail', async () => {
 it('does not report an unexpected error in token verification as 401', async () => {
   const auth = { verifyIdToken: () => Promise.reject(new Error('socket hang up')) };
 
-  expect(await searchWith({ auth })).toMatchObject({ status: 500 });
+  expect(await postGeocodeRequest({ auth })).toMatchObject({ status: 500 });
 });
 
 it('logs only the path, engine and status of an engine failure', async () => {
   const photon = await startStubServer(({ query }) => ({ status: 400, body: query }));
 
-  await searchWith(createPhotonProvider(photon.url));
+  await postGeocodeRequest(createPhotonProvider(photon.url));
 
   expect(logger.write.mock.calls.flat()).toEqual([
     {
@@ -65,7 +65,7 @@ it('logs only the path, engine and status of an engine failure', async () => {
 });
 
 it('logs the stack frames of an unexpected error without the request that it quotes', async () => {
-  await searchWith({ searchPlaces: throwErrorWithRequest });
+  await postGeocodeRequest({ searchPlaces: throwErrorWithRequest });
 
   const logText = JSON.stringify(logger.write.mock.calls);
   expect(logText).toContain('throwErrorWithRequest');

@@ -55,12 +55,19 @@ describe('another account on the same phone', () => {
     expect(phone.listVehicleNames()).toContain('Second account');
   });
 
-  it("replaces the phone's records and leaves the first account's cloud data", async () => {
-    const { firstUser, phone } = await signInToSecondAccount();
+  it("replaces the phone's records on replace", async () => {
+    const { phone } = await signInToSecondAccount();
 
     await phone.resolveAccountConflict('replace');
 
     expect(phone.listVehicleNames()).toEqual(['Second account']);
+  });
+
+  it("leaves the first account's cloud data on replace", async () => {
+    const { firstUser, phone } = await signInToSecondAccount();
+
+    await phone.resolveAccountConflict('replace');
+
     expect(await readCloudRecords(firstUser, 'vehicles')).toMatchObject([
       { name: 'First account' },
     ]);

@@ -21,24 +21,44 @@ it('deletes the documents of every collection', async () => {
   expect(await adminFirestore.doc(`users/${user.uid}`).listCollections()).toEqual([]);
 });
 
-it('keeps the local data and stays paused after a restart', async () => {
-  const { phone } = await deleteSyncedData();
+describe('the deleting device, after a restart', () => {
+  let restartedPhone;
 
-  const restartedPhone = await phone.restart();
+  beforeAll(async () => {
+    const { phone } = await deleteSyncedData();
+    restartedPhone = await phone.restart();
+  });
 
-  expect(restartedPhone.listVehicleNames()).toEqual(['Vespa']);
-  expect(restartedPhone.getStatus().state).toBe('paused');
+  it('keeps its local data', () => {
+    expect(restartedPhone.listVehicleNames()).toEqual(['Vespa']);
+  });
+
+  it('stays paused', () => {
+    expect(restartedPhone.getStatus().state).toBe('paused');
+  });
 });
 
-it('pauses a second device and stores none of its edits', async () => {
-  const { user, tablet } = await deleteSyncedData();
-  await tablet.saveVehicle({ name: 'Edited' });
+describe('a second device that syncs an edit', () => {
+  let user;
+  let tablet;
 
-  await syncInOrder(tablet);
+  beforeAll(async () => {
+    ({ user, tablet } = await deleteSyncedData());
+    await tablet.saveVehicle({ name: 'Edited' });
+    await syncInOrder(tablet);
+  });
 
-  expect(tablet.getStatus().state).toBe('paused');
-  expect(tablet.listVehicleNames()).toEqual(['Edited']);
-  expect(await readCloudRecords(user, 'vehicles')).toEqual([]);
+  it('is paused', () => {
+    expect(tablet.getStatus().state).toBe('paused');
+  });
+
+  it('keeps the edit', () => {
+    expect(tablet.listVehicleNames()).toEqual(['Edited']);
+  });
+
+  it('stores nothing in the cloud', async () => {
+    expect(await readCloudRecords(user, 'vehicles')).toEqual([]);
+  });
 });
 
 it('uploads every record again when the rider resumes', async () => {

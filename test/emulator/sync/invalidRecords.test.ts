@@ -65,10 +65,15 @@ describe('an invalid record in a response', () => {
     return tablet;
   }
 
-  it('is skipped and reported', async () => {
+  it('is skipped', async () => {
     const tablet = await downloadInvalidRecord();
 
     expect(tablet.listVehicleNames()).toEqual(['a', 'c']);
+  });
+
+  it('is reported', async () => {
+    const tablet = await downloadInvalidRecord();
+
     expect(tablet.reportedErrors).toHaveLength(1);
   });
 

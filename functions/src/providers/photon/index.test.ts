@@ -93,16 +93,21 @@ describe('searchPlaces', () => {
 describe('fetchNearestPlace', () => {
   const request = { lat: 45.4384, lng: 10.9916, language: 'it' };
 
-  it('returns the place that Photon finds at the position', async () => {
-    const { provider, requests } = await startPhoton([{ name: 'Arena' }]);
+  it('sends the position to /reverse', async () => {
+    const { provider, requests } = await startPhoton();
 
-    const place = await provider.fetchNearestPlace(request);
+    await provider.fetchNearestPlace(request);
 
     expect(requests[0]).toMatchObject({
       path: '/reverse',
       query: { lat: '45.43840', lon: '10.99160' },
     });
-    expect(place.label).toBe('Arena');
+  });
+
+  it('returns the place that Photon finds', async () => {
+    const { provider } = await startPhoton([{ name: 'Arena' }]);
+
+    expect(await provider.fetchNearestPlace(request)).toMatchObject({ label: 'Arena' });
   });
 
   it('returns null when nothing is nearby', async () => {

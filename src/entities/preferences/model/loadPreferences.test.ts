@@ -8,7 +8,7 @@ import { loadPreferences } from './loadPreferences';
 import { completeOnboarding } from './onboarding';
 import { getPreferences, updatePreferences } from './preferencesStore';
 
-async function loadWithLocale(languageTag) {
+async function loadPreferencesWithLocale(languageTag) {
   getLocales.mockReturnValue([createDeviceLocale(languageTag)]);
   await loadPreferences();
 }
@@ -19,13 +19,13 @@ beforeEach(async () => {
 });
 
 it("applies the device's language when nothing is stored", async () => {
-  await loadWithLocale('de-CH');
+  await loadPreferencesWithLocale('de-CH');
 
   expect(i18n.language).toBe('de');
 });
 
 it('applies a change of language at once', async () => {
-  await loadWithLocale('de-CH');
+  await loadPreferencesWithLocale('de-CH');
 
   updatePreferences({ language: 'fr' });
 
@@ -33,10 +33,10 @@ it('applies a change of language at once', async () => {
 });
 
 it('keeps the preferences confirmed in onboarding when the locale changes', async () => {
-  await loadWithLocale('de-CH');
+  await loadPreferencesWithLocale('de-CH');
   completeOnboarding();
 
-  await loadWithLocale('en-US');
+  await loadPreferencesWithLocale('en-US');
 
   expect(getPreferences()).toMatchObject({ language: 'de', units: 'metric' });
 });

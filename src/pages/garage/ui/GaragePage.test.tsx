@@ -111,13 +111,21 @@ describe('deletion', () => {
     expect(getActiveStar()).toHaveAccessibleName('Daily scooter is your active vehicle');
   });
 
-  it('activates the next vehicle', async () => {
+  it('is confirmed by a toast', async () => {
     await openGarage();
     await openDeleteDialog('Daily scooter');
 
     await pressButton('Delete');
 
     expect(await screen.findByText('Vehicle deleted')).toBeOnTheScreen();
+  });
+
+  it('activates the next vehicle', async () => {
+    await openGarage();
+    await openDeleteDialog('Daily scooter');
+
+    await pressButton('Delete');
+
     expect(getActiveStar()).toHaveAccessibleName('Weekend bike is your active vehicle');
   });
 
