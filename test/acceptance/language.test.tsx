@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDailyScooter, createTrip } from '../factories/demoTrip';
+import { selectOption } from '../support/controls';
 import { listRenderedEnglishWords } from '../support/englishWords';
-import { openTab, pressButton, renderApp, user } from '../support/renderApp';
+import { openTab, pressButton, renderApp } from '../support/renderApp';
 import { createDraftEntries } from '../support/tripEntries';
 
 /** Each row has a screen, the tab and buttons that lead to it, and one of its German strings. */
@@ -33,11 +34,7 @@ async function openSettings() {
   await openTab('Settings');
 }
 
-async function selectGerman() {
-  await user.press(screen.getByRole('radio', { name: 'Deutsch' }));
-}
-
-it('check 10: English words are on show before the switch', async () => {
+it('check 10: English words are rendered before the switch', async () => {
   await openSettings();
 
   expect(listRenderedEnglishWords()).toContain('language');
@@ -46,7 +43,7 @@ it('check 10: English words are on show before the switch', async () => {
 it.each(SCREENS)('check 10: %s is in German', async (_name, tab, buttons, expectedText) => {
   await openSettings();
   await pressButton('Language');
-  await selectGerman();
+  await selectOption('Deutsch');
 
   await openTab(tab);
   for (const button of buttons) await pressButton(button);
@@ -61,7 +58,7 @@ it.each([
   ['location', ['Weiter', 'Weiter'], 'Jetzt nicht'],
 ])('check 10: the %s step of Onboarding is in German', async (_name, buttons, expectedText) => {
   await renderApp({ isOnboarded: false });
-  await selectGerman();
+  await selectOption('Deutsch');
 
   for (const button of buttons) await pressButton(button);
 

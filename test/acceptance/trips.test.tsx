@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { selectOption } from '../support/controls';
 import { openTab, pressButton, restartApp } from '../support/renderApp';
 import { planDemoTrip, planRoadTrip } from '../support/routeResults';
-import { getHeading, openTripDetail, selectOption, submitTripName } from '../support/tripDetail';
+import { getHeading, openTripDetail, submitTripName } from '../support/tripDetail';
 
 const OFFLINE_MESSAGE = 'Offline — planning needs a connection';
 

@@ -3,6 +3,7 @@ import { planTrip, tripInputsSchema } from '@arrivolt/core';
 import { demoRegion } from '../../dev/demo-region';
 import { fakeProviders } from '../../dev/fakes';
 import { createVehicle } from './vehicle';
+import { createWaypoints } from './waypoints';
 
 export const TEN_STOP_TOUR = [
   'Verona',
@@ -38,13 +39,9 @@ export function getDemoPlace(name: string) {
 
 /** Each of `places` is the name of a demo town, or a place with any waypoint fields. */
 export function createDemoWaypoints(places) {
-  return places.map((place, order) => ({
-    id: `waypoint-${order}`,
-    order,
-    kind: order === 0 ? 'origin' : 'stop',
-    chargeTargetPct: null,
-    ...(typeof place === 'string' ? getDemoPlace(place) : place),
-  }));
+  return createWaypoints(
+    places.map((place) => (typeof place === 'string' ? getDemoPlace(place) : place))
+  );
 }
 
 export function createTripInputs(overrides = {}) {

@@ -1,5 +1,7 @@
 import { type Coordinate, encodePolyline, getDistanceM } from '@arrivolt/core';
 
+import { createWaypoints } from './waypoints';
+
 const ROAD_START = { lat: 45, lng: 11 };
 const LATITUDE_DEGREE_KM = 111.31949;
 const ROAD_SPEED_KMH = 40;
@@ -13,18 +15,11 @@ export function getRoadCoordinate(km: number, offsetKm = 0) {
 
 /** Each position is a kilometre of the road, or `{ km, ...overrides }`. The first is the origin. */
 export function createRoadWaypoints(positions) {
-  return positions.map((position, order) => {
+  const places = positions.map((position) => {
     const { km, ...overrides } = typeof position === 'number' ? { km: position } : position;
-    return {
-      id: `waypoint-${order}`,
-      label: `Km ${km}`,
-      ...getRoadCoordinate(km),
-      order,
-      kind: order === 0 ? 'origin' : 'stop',
-      chargeTargetPct: null,
-      ...overrides,
-    };
+    return { label: `Km ${km}`, ...getRoadCoordinate(km), ...overrides };
   });
+  return createWaypoints(places);
 }
 
 export function createRoadCharger(km: number, { offsetKm = 0, ...overrides } = {}) {
@@ -35,6 +30,10 @@ export function createRoadCharger(km: number, { offsetKm = 0, ...overrides } = {
     connectors: ['household'],
     ...overrides,
   };
+}
+
+export function createRoadChargers(...positionsKm: number[]) {
+  return positionsKm.map((km) => createRoadCharger(km));
 }
 
 /** Returns a flat leg of a `/route` response, as long as the straight line unless overridden. */

@@ -1,5 +1,4 @@
-import Slider from '@react-native-community/slider';
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createDailyScooter } from '../factories/demoTrip';
 import { createRoadApi } from '../factories/roadPlan';
@@ -47,9 +46,4 @@ export function getGauge() {
 
 export function getRouteTabs() {
   return screen.queryAllByRole('tab', { name: /^Route \d/ });
-}
-
-export async function moveSlider(label, valuePct) {
-  const slider = within(screen.getByLabelText(label)).UNSAFE_getByType(Slider);
-  await fireEventAsync(slider, 'valueChange', valuePct);
 }

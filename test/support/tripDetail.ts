@@ -56,10 +56,6 @@ export async function openSavedTripDetail(name) {
   await openTripDetail();
 }
 
-export async function selectOption(name) {
-  await user.press(await screen.findByRole('radio', { name }));
-}
-
 export async function submitTripName(name) {
   await user.paste(screen.getByLabelText('Trip name'), name);
   await pressButton('Save');

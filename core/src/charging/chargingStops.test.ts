@@ -4,7 +4,11 @@ import {
   getChargerIds,
   planRoadRoute,
 } from '../../../test/factories/roadPlan';
-import { createRoadCharger, createStraightRoute } from '../../../test/factories/straightRoad';
+import {
+  createRoadCharger,
+  createRoadChargers,
+  createStraightRoute,
+} from '../../../test/factories/straightRoad';
 import { createVehicle } from '../../../test/factories/vehicle';
 import { ApiError } from '../api/apiError';
 import { planTrip } from '../planning/planTrip';
@@ -60,7 +64,7 @@ describe('charger lookup', () => {
 describe('route through the stops', () => {
   it('takes one request for five stops', async () => {
     const api = createRoadApi({
-      chargers: [30, 55, 80, 105, 130].map((km) => createRoadCharger(km)),
+      chargers: createRoadChargers(30, 55, 80, 105, 130),
     });
 
     await planRoadRoute([0, 155], AUTO_CHARGE, api);

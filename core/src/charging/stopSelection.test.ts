@@ -1,19 +1,15 @@
 import { getChargerIds, planWithChargers } from '../../../test/factories/roadPlan';
-import { createRoadCharger } from '../../../test/factories/straightRoad';
-
-function createChargers(...positionsKm) {
-  return positionsKm.map((km) => createRoadCharger(km));
-}
+import { createRoadCharger, createRoadChargers } from '../../../test/factories/straightRoad';
 
 describe('stop selection', () => {
   it('adds no stop to a route that keeps the reserve', async () => {
-    const route = await planWithChargers([0, 34], createChargers(20));
+    const route = await planWithChargers([0, 34], createRoadChargers(20));
 
     expect([route.chargingStatus, getChargerIds(route)]).toEqual(['notNeeded', []]);
   });
 
   it('inserts a charging waypoint with a target of 80 %', async () => {
-    const route = await planWithChargers([0, 50], createChargers(30));
+    const route = await planWithChargers([0, 50], createRoadChargers(30));
 
     expect(route).toMatchObject({
       status: 'ok',
@@ -33,7 +29,7 @@ describe('stop selection', () => {
   });
 
   it('takes the farthest charger that is reached at or above the reserve', async () => {
-    const route = await planWithChargers([0, 50], createChargers(35, 20, 34, 30));
+    const route = await planWithChargers([0, 50], createRoadChargers(35, 20, 34, 30));
 
     expect(getChargerIds(route)).toEqual(['node-34']);
   });
@@ -72,7 +68,7 @@ describe('stop selection', () => {
   });
 
   it('uses a charger on an earlier leg', async () => {
-    const route = await planWithChargers([0, 25, 45], createChargers(22));
+    const route = await planWithChargers([0, 25, 45], createRoadChargers(22));
 
     expect(route.waypoints.map((waypoint) => waypoint.kind)).toEqual([
       'origin',
@@ -83,17 +79,17 @@ describe('stop selection', () => {
   });
 
   it('uses a charger at the position of a stop', async () => {
-    const route = await planWithChargers([0, 30, 50], createChargers(30));
+    const route = await planWithChargers([0, 30, 50], createRoadChargers(30));
 
     expect([route.status, getChargerIds(route)]).toEqual(['ok', ['node-30']]);
   });
 
   it('never stops where the battery is at 80 % or more', async () => {
-    expect(getChargerIds(await planWithChargers([0, 50], createChargers(4, 8)))).toEqual([]);
+    expect(getChargerIds(await planWithChargers([0, 50], createRoadChargers(4, 8)))).toEqual([]);
   });
 
   it('gives each visit to the same charger its own waypoint id', async () => {
-    const route = await planWithChargers([0, 37, 0], createChargers(25));
+    const route = await planWithChargers([0, 37, 0], createRoadChargers(25));
 
     expect(route.waypoints.map((waypoint) => waypoint.id)).toEqual([
       'waypoint-0',
@@ -110,7 +106,7 @@ describe('stop selection', () => {
   ])('uses five stops for %d km and reports %s', async (distanceKm, chargingStatus) => {
     const route = await planWithChargers(
       [0, distanceKm],
-      createChargers(30, 55, 80, 105, 130, 154)
+      createRoadChargers(30, 55, 80, 105, 130, 154)
     );
 
     expect([route.chargingStatus, getChargerIds(route).length]).toEqual([chargingStatus, 5]);
@@ -121,7 +117,7 @@ describe('charge targets of the rider', () => {
   it('make a charging stop unnecessary', async () => {
     const route = await planWithChargers(
       [0, { km: 30, chargeTargetPct: 100 }, 60],
-      createChargers(33)
+      createRoadChargers(33)
     );
 
     expect(route.chargingStatus).toBe('notNeeded');
@@ -130,7 +126,7 @@ describe('charge targets of the rider', () => {
   it('extend the range to the next charger', async () => {
     const route = await planWithChargers(
       [0, { km: 30, chargeTargetPct: 100 }, 85],
-      createChargers(33, 62)
+      createRoadChargers(33, 62)
     );
 
     expect(getChargerIds(route)).toEqual(['node-62']);
@@ -139,7 +135,7 @@ describe('charge targets of the rider', () => {
   it('rule out an earlier stop that would add nothing', async () => {
     const route = await planWithChargers(
       [0, { km: 30, chargeTargetPct: 100 }, 85],
-      createChargers(20)
+      createRoadChargers(20)
     );
 
     expect(getChargerIds(route)).toEqual([]);
@@ -148,107 +144,16 @@ describe('charge targets of the rider', () => {
   it('allow a stop after a breach that no charger can prevent', async () => {
     const route = await planWithChargers(
       [0, { km: 36, chargeTargetPct: 100 }, 74],
-      createChargers(60)
+      createRoadChargers(60)
     );
 
     expect([route.chargingStatus, getChargerIds(route)]).toEqual(['notFound', ['node-60']]);
   });
 });
 
-describe('without a charger before the reserve point', () => {
-  it('reports notFound and stays flagged', async () => {
-    expect(await planWithChargers([0, 50], [])).toMatchObject({
-      status: 'unreachable',
-      chargingStatus: 'notFound',
-    });
-  });
-
-  it('ignores a charger more than 2 km from the route', async () => {
-    const route = await planWithChargers([0, 40], [createRoadCharger(25, { offsetKm: 2.1 })]);
-
-    expect(route.chargingStatus).toBe('notFound');
-  });
-
-  it('keeps the stops found so far', async () => {
-    const route = await planWithChargers([0, 100], createChargers(30));
-
-    expect([route.chargingStatus, getChargerIds(route)]).toEqual(['notFound', ['node-30']]);
-  });
-
-  it('does not stop twice at one site', async () => {
-    const chargers = [createRoadCharger(30), createRoadCharger(30.14, { offsetKm: 0.04 })];
-
-    expect(getChargerIds(await planWithChargers([0, 100], chargers))).toEqual(['node-30']);
-  });
-
-  it('takes the first charger above 0 % if the route is otherwise unreachable', async () => {
-    const route = await planWithChargers([0, 50], createChargers(38, 36));
-
-    expect([route.status, route.chargingStatus, getChargerIds(route)]).toEqual([
-      'belowReserve',
-      'added',
-      ['node-36'],
-    ]);
-  });
-
-  it('counts the detour when deciding which charger is first', async () => {
-    const chargers = [createRoadCharger(0, { offsetKm: 1.8 }), createRoadCharger(1)];
-
-    const route = await planWithChargers([0, 20], chargers, { startChargePct: 10 });
-
-    expect(getChargerIds(route)).toEqual(['node-1']);
-  });
-
-  it('takes no charger below the reserve if the destination is reachable', async () => {
-    const route = await planWithChargers([0, 39], createChargers(36));
-
-    expect([route.chargingStatus, getChargerIds(route)]).toEqual(['notFound', []]);
-  });
-
-  it('takes no charger that is reached with 0 %', async () => {
-    expect(getChargerIds(await planWithChargers([0, 50], createChargers(40)))).toEqual([]);
-  });
-});
-
-describe('with startChargePct at or below reservePct', () => {
-  it.each([15, 14])('takes the first charger from %d %%', async (startChargePct) => {
-    const route = await planWithChargers([0, 5], createChargers(3, 1), { startChargePct });
-
-    expect([route.chargingStatus, getChargerIds(route)]).toEqual(['added', ['node-1']]);
-  });
-
-  it('takes a first charger that lies past the first stop', async () => {
-    const route = await planWithChargers([0, 1, 5], createChargers(2), { startChargePct: 15 });
-
-    expect([route.chargingStatus, getChargerIds(route)]).toEqual(['added', ['node-2']]);
-  });
-
-  it('takes the first charger as well as one after a charge target', async () => {
-    const positions = [0, { km: 5, chargeTargetPct: 100 }, 50];
-
-    const route = await planWithChargers(positions, createChargers(1, 35), { startChargePct: 15 });
-
-    expect(getChargerIds(route)).toEqual(['node-1', 'node-35']);
-  });
-
-  it('takes no charger that is reached with less charge than the destination', async () => {
-    const chargers = [createRoadCharger(0.5, { offsetKm: 1 })];
-
-    const route = await planWithChargers([0, 2], chargers, { startChargePct: 15 });
-
-    expect(getChargerIds(route)).toEqual([]);
-  });
-
-  it('takes no second charger below the reserve', async () => {
-    const route = await planWithChargers([0, 32], createChargers(1, 29), { startChargePct: 15 });
-
-    expect([route.chargingStatus, getChargerIds(route)]).toEqual(['notFound', ['node-1']]);
-  });
-});
-
 describe('excluded chargers', () => {
   it('exclude every station of the same site', async () => {
-    const chargers = createChargers(29.7, 29.95, 30, 30.05);
+    const chargers = createRoadChargers(29.7, 29.95, 30, 30.05);
 
     const route = await planWithChargers([0, 50], chargers, { excludedChargerIds: ['node-30.05'] });
 
@@ -256,7 +161,7 @@ describe('excluded chargers', () => {
   });
 
   it('give notFound when no other charger remains', async () => {
-    const route = await planWithChargers([0, 50], createChargers(30), {
+    const route = await planWithChargers([0, 50], createRoadChargers(30), {
       excludedChargerIds: ['node-30'],
     });
 

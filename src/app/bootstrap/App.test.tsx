@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { createVehicle } from '../../../test/factories/vehicle';
-import { openTab, pressButton, renderApp, user } from '../../../test/support/renderApp';
+import { selectOption } from '../../../test/support/controls';
+import { openTab, pressButton, renderApp } from '../../../test/support/renderApp';
 
 /** React logs each error that a boundary catches. */
 function suppressBoundaryLogs() {
@@ -70,7 +71,7 @@ it('shows a failed write', async () => {
   await openTab('Settings');
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
 
-  await user.press(screen.getByRole('radio', { name: 'Imperial' }));
+  await selectOption('Imperial');
 
   expect(await screen.findByText(/^Couldn’t save on this phone/)).toBeOnTheScreen();
 });

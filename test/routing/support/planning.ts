@@ -1,6 +1,7 @@
 import { planTrip } from '@arrivolt/core';
 
 import { createVehicle } from '../../factories/vehicle';
+import { createWaypoints } from '../../factories/waypoints';
 
 export const MOPED = createVehicle({ topSpeedKmh: 45, capacityKwh: 3 });
 
@@ -13,13 +14,9 @@ export const MOTORCYCLE = createVehicle({
 
 /** Plans without weather, as the reference figures do. */
 export function planWithProviders(providers, coordinates, overrides = {}) {
-  const waypoints = coordinates.map((coordinate, order) => ({
-    ...coordinate,
-    id: `waypoint-${order}`,
-    label: `Waypoint ${order}`,
-    order,
-    kind: order === 0 ? 'origin' : 'stop',
-  }));
+  const waypoints = createWaypoints(
+    coordinates.map((coordinate, index) => ({ ...coordinate, label: `Waypoint ${index}` }))
+  );
   const request = {
     vehicle: MOPED,
     waypoints,

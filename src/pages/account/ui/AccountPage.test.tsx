@@ -4,8 +4,15 @@ import { act, screen } from '@testing-library/react-native';
 import { TimeoutError } from 'p-timeout';
 
 import { createTrip, getDemoPlace, planResults } from '../../../../test/factories/demoTrip';
-import { createVehicle } from '../../../../test/factories/vehicle';
 import { RIDER_CREDENTIALS } from '../../../../test/fakes/fakeAuthService';
+import {
+  confirmAccountDeletion,
+  openAccount,
+  openSignedInAccount,
+  signInToOtherAccount,
+  submitCredentials,
+} from '../../../../test/support/account';
+import { selectOption } from '../../../../test/support/controls';
 import {
   advanceTime,
   openTab,
@@ -18,35 +25,6 @@ import {
   createCachedResultsEntries,
   createDraftEntries,
 } from '../../../../test/support/tripEntries';
-
-async function openAccount(options = {}) {
-  const app = await renderApp({ vehicles: [createVehicle()], ...options });
-  await openTab('Settings');
-  await pressButton(/^Account/);
-  return app;
-}
-
-function openSignedInAccount(options = {}) {
-  return openAccount({ auth: { isSignedIn: true }, ...options });
-}
-
-async function submitCredentials({ email, password }, buttonName = 'Sign in') {
-  await user.paste(await screen.findByLabelText('Email'), email);
-  await user.paste(screen.getByLabelText('Password'), password);
-  await pressButton(buttonName);
-}
-
-async function confirmAccountDeletion(password) {
-  await pressButton('Delete account');
-  await user.paste(screen.getByLabelText('Password'), password);
-  await pressButton('Delete');
-}
-
-async function signInToOtherAccount(options) {
-  await openSignedInAccount(options);
-  await pressButton(/^Sign out/);
-  await submitCredentials({ ...RIDER_CREDENTIALS, email: 'other@example.com' });
-}
 
 async function rejectWithNetworkError() {
   throw new ApiError('networkError', 'POST received no response');
@@ -87,7 +65,7 @@ describe('a guest', () => {
     ['rider@example.com', 'long-password', /This email already has an account/],
   ])('cannot create an account with %s and %s', async (email, password, expectedMessage) => {
     await openAccount();
-    await user.press(screen.getByRole('radio', { name: 'Create account' }));
+    await selectOption('Create account');
 
     await submitCredentials({ email, password }, 'Create account');
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { createVehicle } from '../../../../test/factories/vehicle';
+import { selectOption } from '../../../../test/support/controls';
 import {
   advanceTime,
   openTab,
@@ -9,11 +10,7 @@ import {
   restartApp,
   user,
 } from '../../../../test/support/renderApp';
-import {
-  renderRoadTripDetail,
-  renderTripDetail,
-  selectOption,
-} from '../../../../test/support/tripDetail';
+import { renderRoadTripDetail, renderTripDetail } from '../../../../test/support/tripDetail';
 
 /** The vehicle has 1 kWh and uses 25 Wh/km, so its typical range is 40 km. */
 async function renderLogRide(positions) {

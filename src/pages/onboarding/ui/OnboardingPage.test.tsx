@@ -1,19 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  openTab,
-  pressButton,
-  renderApp,
-  restartApp,
-  user,
-} from '../../../../test/support/renderApp';
+import { selectOption } from '../../../../test/support/controls';
+import { openTab, pressButton, renderApp, restartApp } from '../../../../test/support/renderApp';
 
-function launchFirstTime(options = {}) {
+function renderOnboarding(options = {}) {
   return renderApp({ isOnboarded: false, location: { permission: 'undetermined' }, ...options });
 }
 
 async function openLocationStep(options) {
-  const app = await launchFirstTime(options);
+  const app = await renderOnboarding(options);
   await pressButton('Continue');
   await pressButton('Continue');
   return app;
@@ -28,21 +23,21 @@ it.each([
   ['zh-Hans-HK', '简体中文'],
   ['pt-BR', 'English'],
 ])('on a %s device, preselects %s', async (languageTag, expectedName) => {
-  await launchFirstTime({ languageTag });
+  await renderOnboarding({ languageTag });
 
   expect(screen.getByRole('radio', { name: expectedName })).toBeChecked();
 });
 
 it('switches the language at once', async () => {
-  await launchFirstTime();
+  await renderOnboarding();
 
-  await user.press(screen.getByRole('radio', { name: 'Italiano' }));
+  await selectOption('Italiano');
 
   expect(screen.getByRole('heading', { name: 'Scegli la lingua' })).toBeOnTheScreen();
 });
 
 it('preselects imperial units, with a sample, on a US device', async () => {
-  await launchFirstTime({ languageTag: 'en-US' });
+  await renderOnboarding({ languageTag: 'en-US' });
 
   await pressButton('Continue');
 
@@ -90,9 +85,9 @@ it('opens the empty Garage when the permission request fails', async () => {
 });
 
 it('keeps the chosen units after a restart', async () => {
-  await launchFirstTime();
+  await renderOnboarding();
   await pressButton('Continue');
-  await user.press(screen.getByRole('radio', { name: 'Imperial' }));
+  await selectOption('Imperial');
   await pressButton('Continue');
   await pressButton('Not now');
 

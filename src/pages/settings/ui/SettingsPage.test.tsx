@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createVehicle } from '../../../../test/factories/vehicle';
+import { moveSlider, selectOption, toggleSwitch } from '../../../../test/support/controls';
 import {
   openTab,
   pressButton,
@@ -9,7 +10,6 @@ import {
   restartApp,
   user,
 } from '../../../../test/support/renderApp';
-import { moveSlider } from '../../../../test/support/routeResults';
 
 async function openSettings(options = {}) {
   await renderApp(options);
@@ -29,7 +29,7 @@ it('switches the language at once', async () => {
   await openSettings();
 
   await pressButton('Language');
-  await user.press(screen.getByRole('radio', { name: 'Français' }));
+  await selectOption('Français');
 
   expect(screen.getByRole('heading', { name: 'Réglages' })).toBeOnTheScreen();
 });
@@ -39,21 +39,29 @@ it('switches the units of a screen that is already open', async () => {
   await openTab('Garage');
   await openTab('Settings');
 
-  await user.press(screen.getByRole('radio', { name: 'Imperial' }));
+  await selectOption('Imperial');
   await openTab('Garage');
 
   expect(screen.getByLabelText('Typical range: 25 mi')).toBeOnTheScreen();
 });
 
-it('keeps the defaults for new trips after a restart', async () => {
+it('keeps the default reserve after a restart', async () => {
   await openSettings();
   await moveSlider('Default reserve', 25);
-  await user.press(screen.getByRole('switch', { name: 'Avoid motorways' }));
 
   await restartApp();
   await openTab('Settings');
 
   expect(screen.getByLabelText('Default reserve')).toHaveAccessibilityValue({ now: 25 });
+});
+
+it('keeps the default motorway avoidance after a restart', async () => {
+  await openSettings();
+  await toggleSwitch('Avoid motorways');
+
+  await restartApp();
+  await openTab('Settings');
+
   expect(screen.getByRole('switch', { name: 'Avoid motorways' })).toBeChecked();
 });
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { createDemoWaypoints, planResults } from '../../../../test/factories/demoTrip';
+import { selectOption } from '../../../../test/support/controls';
 import {
   advanceTime,
   openTab,
@@ -14,7 +15,6 @@ import {
   openSavedTripDetail,
   renderSavedTrip,
   renderTripDetail,
-  selectOption,
   submitTripName,
 } from '../../../../test/support/tripDetail';
 import { createDraftEntries } from '../../../../test/support/tripEntries';

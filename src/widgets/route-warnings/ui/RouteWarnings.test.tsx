@@ -2,23 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { FAILURE } from '../../../../dev/fakes/faults';
 import { createDailyScooter, planResults } from '../../../../test/factories/demoTrip';
-import { createRoadCharger } from '../../../../test/factories/straightRoad';
+import { createRoadCharger, createRoadChargers } from '../../../../test/factories/straightRoad';
 import { createVehicle } from '../../../../test/factories/vehicle';
+import { moveSlider, queryButton } from '../../../../test/support/controls';
 import { pressButton, user } from '../../../../test/support/renderApp';
 import {
   getGauge,
   getRouteTabs,
-  moveSlider,
   planDemoTrip,
   planRoadTrip,
   showResults,
 } from '../../../../test/support/routeResults';
 
 const CHARGING_STOP = 'Charging stop on the map: Charger at km 30';
-
-function queryButton(name) {
-  return screen.queryByRole('button', { name });
-}
 
 describe('breach', () => {
   it('shows no banner for a route that keeps the reserve', async () => {
@@ -190,7 +186,7 @@ describe('charging status', () => {
   });
 
   it('names the limit for stopLimitExceeded', async () => {
-    const chargers = [25, 50, 75, 100, 125, 150, 175].map((km) => createRoadCharger(km));
+    const chargers = createRoadChargers(25, 50, 75, 100, 125, 150, 175);
 
     await planRoadTrip([0, 200], { autoCharge: true, chargers });
 

@@ -1,13 +1,12 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createRoadCharger } from '../../../../../test/factories/straightRoad';
+import { moveSlider, selectOption } from '../../../../../test/support/controls';
 import { advanceTime, pressButton } from '../../../../../test/support/renderApp';
-import { moveSlider } from '../../../../../test/support/routeResults';
 import {
   getHeading,
   renderRoadTripDetail,
   renderTripDetail,
-  selectOption,
 } from '../../../../../test/support/tripDetail';
 
 const OUTDATED_TITLE = 'These results are out of date';

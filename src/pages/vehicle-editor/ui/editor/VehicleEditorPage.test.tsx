@@ -3,6 +3,7 @@ import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-n
 import { TextInput } from 'react-native';
 
 import { createVehicle } from '../../../../../test/factories/vehicle';
+import { selectOption } from '../../../../../test/support/controls';
 import { advanceTime, pressButton, user } from '../../../../../test/support/renderApp';
 import {
   fillFields,
@@ -26,7 +27,7 @@ async function getFocusedFieldLabel() {
 describe('saving', () => {
   it('stores a custom vehicle', async () => {
     await openNewVehicleEditor();
-    await user.press(screen.getByRole('radio', { name: 'Motorcycle' }));
+    await selectOption('Motorcycle');
     await pressButton('Charging');
     await pressButton('Type 1');
     await fillFields({ ...VALID_FIELDS, 'Usable capacity': ' 1,74 ', 'Charger power': '0.65' });
