@@ -1,1 +1,1 @@
-export { prepareSignOut, setAccount, useAccount, useIsSessionExpired } from './model/sessionStore';
+export { endSession, setAccount, useAccount, useIsSessionExpired } from './model/sessionStore';

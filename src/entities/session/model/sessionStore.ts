@@ -37,7 +37,13 @@ export async function setAccount(account: Account | null): Promise<void> {
   }
 }
 
-/** Keeps the sign-out that follows from counting as an expiry. */
-export async function prepareSignOut(): Promise<void> {
+/** Runs `signOut` so that it does not count as an expiry. */
+export async function endSession(signOut: () => Promise<void>): Promise<void> {
   await storedIsSignedIn.remove();
+  try {
+    await signOut();
+  } catch (error) {
+    await storedIsSignedIn.write(true);
+    throw error;
+  }
 }

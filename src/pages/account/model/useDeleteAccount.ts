@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { prepareSignOut } from '@/entities/session';
+import { endSession } from '@/entities/session';
 import { deleteCloudData, unlinkAccount } from '@/features/sync-data';
 import { useDependencies } from '@/shared/dependencies';
 import { showToast } from '@/shared/ui';
@@ -13,8 +13,7 @@ export function useDeleteAccount(userId: string): (values: { password: string })
     await auth.reauthenticate(password);
     // The cloud data goes first: without the user, no token could authorise its deletion.
     await deleteCloudData();
-    await prepareSignOut();
-    await auth.deleteAccount();
+    await endSession(auth.deleteAccount);
     await unlinkAccount(userId);
     showToast(t('account.accountDeletion.done'));
   };

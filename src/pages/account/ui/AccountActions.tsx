@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { prepareSignOut } from '@/entities/session';
+import { endSession } from '@/entities/session';
 import { useDependencies } from '@/shared/dependencies';
 import { ActionRow, Card, Divider, showToast } from '@/shared/ui';
 
@@ -14,8 +14,7 @@ export function AccountActions({ userId }: { userId: string }): ReactElement {
   const { auth } = useDependencies();
   const [openDialog, setOpenDialog] = useState<'cloudData' | 'account' | null>(null);
   const { mutate: signOut } = useMutation({
-    onMutate: prepareSignOut,
-    mutationFn: auth.signOut,
+    mutationFn: () => endSession(auth.signOut),
     onSuccess: () => showToast(t('account.signedOut')),
     onError: () => showToast(t('account.errors.unknown'), 'error'),
   });
