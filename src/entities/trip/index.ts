@@ -49,3 +49,4 @@ export {
   type TripDraft,
 } from './model/tripDraft';
 export { getSelectedRoute, type TripRequest, type TripResults } from './model/tripResults';
+export { hasUnsavedStops } from './model/unsavedStops';

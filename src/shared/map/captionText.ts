@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+
 export const CAPTION_FONT_SIZE = 12;
 
 const MAX_CAPTION_WIDTH = 140;
@@ -10,10 +12,7 @@ function estimateCharacterWidthEm(character: string): number {
 }
 
 export function estimateCaptionWidth(text: string): number {
-  const widthEm = [...text].reduce(
-    (sum, character) => sum + estimateCharacterWidthEm(character),
-    0
-  );
+  const widthEm = sumBy([...text], estimateCharacterWidthEm);
   return Math.ceil(widthEm * CAPTION_FONT_SIZE);
 }
 

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { startNewTrip, useDraftField, useDraftTrip, useResults } from '@/entities/trip';
-import { Dialog, Overlay } from '@/shared/ui';
+import { hasUnsavedStops, startNewTrip, useDraft, useResults, useTrip } from '@/entities/trip';
+import { DialogOverlay } from '@/shared/ui';
 
 import { useDraftDefaults } from '../model/useDraftDefaults';
 import { FloatingPill } from './FloatingPill';
@@ -11,11 +11,10 @@ import { FloatingPill } from './FloatingPill';
 export function NewTripButton(): ReactElement | null {
   const { t } = useTranslation();
   const defaults = useDraftDefaults();
-  const hasStops = useDraftField('stops').length > 0;
+  const draft = useDraft();
   const results = useResults();
-  const { trip, hasChanges } = useDraftTrip();
+  const trip = useTrip(draft.tripId);
   const [isConfirming, setIsConfirming] = useState(false);
-  const needsConfirmation = hasStops && (trip === null || hasChanges);
 
   function closeDialog(): void {
     setIsConfirming(false);
@@ -26,24 +25,22 @@ export function NewTripButton(): ReactElement | null {
     startNewTrip(defaults);
   }
 
-  if (!hasStops && results === null && trip === null) return null;
+  if (draft.stops.length === 0 && results === null && trip === null) return null;
   return (
     <>
       <FloatingPill
         label={t('planner.newTrip.action')}
         className="px-3.5"
-        onPress={needsConfirmation ? () => setIsConfirming(true) : resetDraft}
+        onPress={hasUnsavedStops(draft, trip) ? () => setIsConfirming(true) : resetDraft}
       />
       {isConfirming && (
-        <Overlay onClose={closeDialog}>
-          <Dialog
-            title={t('planner.newTrip.title')}
-            message={t('planner.newTrip.message')}
-            confirmLabel={t('planner.newTrip.confirm')}
-            onConfirm={resetDraft}
-            onCancel={closeDialog}
-          />
-        </Overlay>
+        <DialogOverlay
+          title={t('planner.newTrip.title')}
+          message={t('planner.newTrip.message')}
+          confirmLabel={t('planner.newTrip.confirm')}
+          onConfirm={resetDraft}
+          onCancel={closeDialog}
+        />
       )}
     </>
   );

@@ -19,14 +19,14 @@ import { PlanBar } from './PlanBar';
 import { SheetViewport } from './SheetViewport';
 import { VehicleChip } from './VehicleChip';
 
-const TOP_BAR_HEIGHT = 52;
+const TOOLBAR_HEIGHT = 52;
 
 export function PlannerPage(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const vehicle = useActiveVehicle();
   const locator = useOriginLocator();
-  const topInset = insets.top + TOP_BAR_HEIGHT;
+  const topInset = insets.top + TOOLBAR_HEIGHT;
   const sheet = useSheetLayout(topInset);
   useDraftLifecycle();
 
@@ -40,7 +40,7 @@ export function PlannerPage(): ReactElement {
         <View
           pointerEvents="box-none"
           className="absolute inset-x-4 flex-row items-end justify-between gap-2"
-          style={{ top: insets.top, height: TOP_BAR_HEIGHT }}
+          style={{ top: insets.top, height: TOOLBAR_HEIGHT }}
         >
           <VehicleChip vehicle={vehicle} />
           <NewTripButton />

@@ -1,11 +1,9 @@
 import type { TripPlan } from '@arrivolt/core';
 import { useState } from 'react';
 
-import { getDraft, getTrip } from '@/entities/trip';
+import { getDraft, getTrip, hasUnsavedStops } from '@/entities/trip';
 import { openSavedTrip } from '@/features/plan-trip';
 import { useAppNavigation } from '@/shared/navigation';
-
-import { hasUnsavedStops } from './unsavedStops';
 
 interface TripOpening {
   /** The trip that waits for the rider's confirmation, because it would replace unsaved stops. */

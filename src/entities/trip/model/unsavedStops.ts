@@ -1,7 +1,7 @@
 import type { Coordinate, TripPlan, Waypoint } from '@arrivolt/core';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
-import { getDraftWaypoints, type TripDraft } from '@/entities/trip';
+import { getDraftWaypoints, type TripDraft } from './tripDraft';
 
 function getCoordinates(waypoints: Waypoint[]): Coordinate[] {
   return waypoints.map(({ lat, lng }) => ({ lat, lng }));
