@@ -5,8 +5,8 @@ import { LogBox } from 'react-native';
 import { registerApp } from '@/app';
 import { createFirebaseAuth, createNativeDependencies } from '@/app/adapters';
 
+import { consoleCrashReporter as crashReporter } from '../consoleCrashReporter';
 import { FIREBASE_OPTIONS, getApiEmulatorUrl, getAuthEmulatorUrl } from '../emulators/addresses';
-import { consoleCrashReporter as crashReporter } from '../preview/standIns';
 
 // react-native-draggable-flatlist causes this warning when its data first changes.
 LogBox.ignoreLogs(['InteractionManager has been deprecated']);

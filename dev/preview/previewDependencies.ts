@@ -6,6 +6,7 @@ import type { AppDependencies } from '@/shared/dependencies';
 import { createFirebaseAuthService } from '@/shared/firebase';
 
 import { version } from '../../package.json';
+import { consoleCrashReporter } from '../consoleCrashReporter';
 import {
   FIREBASE_OPTIONS,
   getApiEmulatorUrl,
@@ -13,12 +14,7 @@ import {
   LOOPBACK_HOST,
 } from '../emulators/addresses';
 import { PreviewMapView } from './map';
-import {
-  consoleCrashReporter,
-  downloadFile,
-  fixedLocation,
-  subscribeToConnectivity,
-} from './standIns';
+import { downloadFile, fixedLocation, subscribeToConnectivity } from './standIns';
 
 export function createPreviewDependencies(): AppDependencies {
   const firebaseAuth = initializeAuth(initializeApp(FIREBASE_OPTIONS), {

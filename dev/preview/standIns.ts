@@ -1,9 +1,4 @@
-import type {
-  CrashReporter,
-  LocationPermission,
-  LocationService,
-  TextFile,
-} from '@/shared/dependencies';
+import type { LocationPermission, LocationService, TextFile } from '@/shared/dependencies';
 
 const VERONA = { lat: 45.4384, lng: 10.9916 };
 
@@ -18,11 +13,6 @@ export const fixedLocation: LocationService = {
   requestPermission: getPermission,
   getPosition: async () => VERONA,
   openSettings: async () => window.alert('A phone opens its settings for Arrivolt here.'),
-};
-
-export const consoleCrashReporter: CrashReporter = {
-  reportError: (error) => console.error(error),
-  addBreadcrumb: (category, message) => console.debug(`${category}: ${message}`),
 };
 
 export async function downloadFile({ name, content, mimeType }: TextFile): Promise<void> {

@@ -1,0 +1,6 @@
+import type { CrashReporter } from '@/shared/dependencies';
+
+export const consoleCrashReporter: CrashReporter = {
+  reportError: (error) => console.error(error),
+  addBreadcrumb: (category, message) => console.debug(`${category}: ${message}`),
+};
