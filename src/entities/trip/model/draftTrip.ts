@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import { readCachedResults, writeCachedResults } from './cachedResults';
+import { reconcileDraft } from './draftReconciliation';
 import {
   getDraft,
   getResults,
@@ -91,3 +92,5 @@ export async function updateDraftTrip(name?: string): Promise<boolean> {
   const trip = getTrip(getDraft().tripId);
   return trip !== null && writeDraftTrip({ ...trip, name: name ?? trip.name });
 }
+
+tripCollection.store.subscribe((_state, previousState) => reconcileDraft(previousState.records));

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { createDemoWaypoints, planResults } from '../../../../test/factories/demoTrip';
+import { tripCollection } from '@/entities/trip';
+
+import { createDemoWaypoints, createTrip, planResults } from '../../../../test/factories/demoTrip';
 import { selectOption } from '../../../../test/support/controls';
 import {
   advanceTime,
@@ -238,4 +240,13 @@ describe('Export route', () => {
 
     expect(await screen.findByText('Couldn’t export the route. Try again.')).toBeOnTheScreen();
   });
+});
+
+it('returns to Planner with the new stops when a synced edit arrives', async () => {
+  await renderSavedTripDetail();
+  const record = createTrip({ waypoints: createDemoWaypoints(['Verona', 'Garda']) });
+
+  await act(() => tripCollection.putEntries([{ record, syncStatus: 'synced' }]));
+
+  expect(await screen.findByRole('button', { name: 'Stop 1: Garda' })).toBeOnTheScreen();
 });
