@@ -1,6 +1,7 @@
 import type { PlanningApi } from '../api/planning';
 import type { RequestOptions } from '../api/requestOptions';
-import { addChargingStops, dropDuplicateRoutes } from '../charging/chargingStops';
+import { addChargingStops } from '../charging/chargingStops';
+import { dropDivertedRoutes, dropDuplicateRoutes } from '../charging/redundantRoutes';
 import { fetchRouteChargers } from '../charging/routeChargers';
 import { addMissingElevations } from '../conditions/missingElevations';
 import { fetchRouteWeather } from '../conditions/weatherSamples';
@@ -57,7 +58,7 @@ async function planRoutes(
         : addChargingStops(estimate, await getItem(chargerLookups, index), context)
     )
   );
-  return dropDuplicateRoutes(optionsWithStops);
+  return dropDuplicateRoutes(dropDivertedRoutes(optionsWithStops, options));
 }
 
 /**
