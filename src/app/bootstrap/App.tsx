@@ -10,7 +10,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { queryClient } from '@/shared/api';
 import { type AppDependencies, DependenciesContext } from '@/shared/dependencies';
 import { i18n } from '@/shared/i18n';
-import { ToastHost } from '@/shared/ui';
+import { DoubleTapGuard, ToastHost } from '@/shared/ui';
 
 import { AppContent } from './AppContent';
 import { CrashFallback } from './CrashFallback';
@@ -28,7 +28,9 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactE
                   FallbackComponent={CrashFallback}
                   onError={(error) => dependencies.crashReporter.reportError(error)}
                 >
-                  <AppContent />
+                  <DoubleTapGuard>
+                    <AppContent />
+                  </DoubleTapGuard>
                 </ErrorBoundary>
                 <ToastHost />
               </KeyboardProvider>

@@ -24,6 +24,7 @@ export { BackButton } from './layout/BackButton';
 export { Card } from './layout/Card';
 export { DividedRows } from './layout/DividedRows';
 export { Divider } from './layout/Divider';
+export { DoubleTapGuard } from './layout/DoubleTapGuard';
 export { FormLayout } from './layout/FormLayout';
 export { SectionTitle } from './layout/SectionTitle';
 export { StackScreen } from './layout/StackScreen';

@@ -1,5 +1,8 @@
 import { createStorageEntries } from '../../support/storageEntries';
 
+/** The app takes two taps at one position within this interval for a double tap. */
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
 /** Opens the preview on a phone that holds only the given data. A reload keeps later changes. */
 export async function openApp(page, { path = '/', storageEntries = [], ...storedData } = {}) {
   // A Metro dev server would reload the page whenever a source file changes.
@@ -24,6 +27,7 @@ export function getVisibleText(page, text) {
 }
 
 export async function tapButton(page, name) {
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   await getButton(page, name).tap();
 }
 

@@ -28,3 +28,19 @@ export async function dragByTouch(
   await beforeRelease?.();
   await dispatchTouch('touchEnd', 1);
 }
+
+/** Stamps the taps 150 ms apart, however long the app takes to respond to the first. */
+export async function doubleTap(locator) {
+  const page = locator.page();
+  await locator.tap({ trial: true });
+  const box = await locator.boundingBox();
+  const touchPoints = [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }];
+  const session = await page.context().newCDPSession(page);
+  const startS = Date.now() / 1000;
+
+  for (const timestamp of [startS, startS + 0.15]) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints, timestamp });
+    await page.waitForTimeout(HOLD_DURATION_MS);
+  }
+}

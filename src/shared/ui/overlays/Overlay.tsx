@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '../layout/DoubleTapGuard';
+
 interface OverlayProps {
-  /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
+  /** Called for Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
   /** False while a request runs whose failure the rider must see. */
   isDismissible?: boolean;
@@ -32,16 +34,11 @@ export function Overlay({ onClose, isDismissible = true, children }: OverlayProp
       onRequestClose={requestClose}
     >
       <View className="flex-1 bg-black/50" onAccessibilityEscape={requestClose}>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top + 12 }}>
-          <Pressable
-            aria-hidden
-            accessible={false}
-            tabIndex={-1}
-            className="absolute inset-0"
-            onPress={requestClose}
-          />
-          {children}
-        </KeyboardAvoidingView>
+        <DoubleTapGuard>
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1, paddingTop: insets.top + 12 }}>
+            {children}
+          </KeyboardAvoidingView>
+        </DoubleTapGuard>
       </View>
     </Modal>
   );

@@ -1,17 +1,15 @@
-import { findRepeatedWaypointIndex, MAX_STOP_COUNT, type Place } from '@arrivolt/core';
+import { findRepeatedWaypointIndex, MAX_STOP_COUNT } from '@arrivolt/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { useDraftField } from '@/entities/trip';
+import { addStop, useDraftField } from '@/entities/trip';
 import { useAppNavigation } from '@/shared/navigation';
 import { Divider, Icon, Text } from '@/shared/ui';
 
-interface AddStopRowProps {
-  onAddReturn: (origin: Place) => void;
-}
+import { showWaypointError } from '../../model/stopActions';
 
-function AddButtons({ onAddReturn }: AddStopRowProps): ReactElement {
+function AddButtons(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const origin = useDraftField('origin');
@@ -35,7 +33,7 @@ function AddButtons({ onAddReturn }: AddStopRowProps): ReactElement {
         <Pressable
           role="button"
           aria-label={t('planner.stop.addReturn')}
-          onPress={() => onAddReturn(origin)}
+          onPress={() => showWaypointError(addStop(origin))}
           className="min-h-[46px] flex-row items-center gap-1 active:opacity-60"
         >
           <Icon name="keyboard-return" size={18} />
@@ -48,7 +46,7 @@ function AddButtons({ onAddReturn }: AddStopRowProps): ReactElement {
   );
 }
 
-export function AddStopRow({ onAddReturn }: AddStopRowProps): ReactElement {
+export function AddStopRow(): ReactElement {
   const { t } = useTranslation();
   const isFull = useDraftField('stops').length === MAX_STOP_COUNT;
   return (
@@ -59,7 +57,7 @@ export function AddStopRow({ onAddReturn }: AddStopRowProps): ReactElement {
           {t('planning.waypointError.tooManyStops')}
         </Text>
       ) : (
-        <AddButtons onAddReturn={onAddReturn} />
+        <AddButtons />
       )}
     </View>
   );

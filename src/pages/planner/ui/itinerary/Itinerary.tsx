@@ -9,7 +9,6 @@ import { OfflineBanner } from '@/shared/ui';
 import type { OriginLocator } from '../../model/useOriginLocator';
 import type { SheetLayout } from '../../model/useSheetLayout';
 import { useStopDragging } from '../../model/useStopDragging';
-import { useStopEditing } from '../../model/useStopEditing';
 import { TripOptions } from '../options/TripOptions';
 import { AddStopRow } from './AddStopRow';
 import { OriginRow } from './OriginRow';
@@ -25,7 +24,6 @@ interface ItineraryProps {
 export function Itinerary({ sheet, locator }: ItineraryProps): ReactElement {
   const { listRef, rowEdges, measureSection } = sheet;
   const draggingProps = useStopDragging(listRef, rowEdges);
-  const { appendStop, deleteStop } = useStopEditing();
   const tripId = useDraftField('tripId');
   const isPlanning = useIsPlanning();
 
@@ -56,19 +54,13 @@ export function Itinerary({ sheet, locator }: ItineraryProps): ReactElement {
       }
       renderItem={({ item: { stop, index }, drag, isActive }) => (
         <View onLayout={measureSection(stop.id)}>
-          <StopRow
-            stop={stop}
-            index={index}
-            isDragging={isActive}
-            onDragStart={drag}
-            onRemove={deleteStop}
-          />
+          <StopRow stop={stop} index={index} isDragging={isActive} onDragStart={drag} />
         </View>
       )}
       ListFooterComponent={
         <>
           <View onLayout={measureSection('actions')}>
-            <AddStopRow onAddReturn={appendStop} />
+            <AddStopRow />
           </View>
           <View onLayout={measureSection('options')}>
             <TripOptions />

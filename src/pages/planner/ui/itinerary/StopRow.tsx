@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { WaypointBadge } from '@/entities/route';
+import { removeStop } from '@/entities/trip';
 import { shadows } from '@/shared/theme';
 import { IconButton } from '@/shared/ui';
 
+import { showWaypointError } from '../../model/stopActions';
 import { useStopSubtitle } from '../../model/useStopSubtitle';
 import { DragHandle } from './DragHandle';
 import { WaypointButton } from './WaypointButton';
@@ -17,16 +19,9 @@ interface StopRowProps {
   index: number;
   isDragging: boolean;
   onDragStart: () => void;
-  onRemove: (stopId: string) => void;
 }
 
-export function StopRow({
-  stop,
-  index,
-  isDragging,
-  onDragStart,
-  onRemove,
-}: StopRowProps): ReactElement {
+export function StopRow({ stop, index, isDragging, onDragStart }: StopRowProps): ReactElement {
   const { t } = useTranslation();
   const subtitle = useStopSubtitle(stop);
   return (
@@ -48,7 +43,7 @@ export function StopRow({
           icon="close"
           color="textSecondary"
           accessibilityLabel={t('planner.stop.remove', { place: stop.label })}
-          onPress={() => onRemove(stop.id)}
+          onPress={() => showWaypointError(removeStop(stop.id))}
         />
         <DragHandle label={stop.label} index={index} onDragStart={onDragStart} />
       </View>
