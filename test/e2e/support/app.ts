@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { createStorageEntries } from '../../support/storageEntries';
 
 /** The app takes two taps at one position within this interval for a double tap. */
@@ -27,7 +29,7 @@ export function getVisibleText(page, text) {
 }
 
 export async function tapButton(page, name) {
-  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  await setTimeout(DOUBLE_TAP_INTERVAL_MS);
   await getButton(page, name).tap();
 }
 
