@@ -56,6 +56,12 @@ export async function openSavedTripDetail(name) {
   await openTripDetail();
 }
 
+export async function renderSavedTripDetail(tripOverrides) {
+  const app = await renderSavedTrip({ autoCharge: true, ...tripOverrides });
+  await openSavedTripDetail(tripOverrides?.name ?? 'Lake day');
+  return app;
+}
+
 export async function submitTripName(name) {
   await user.paste(screen.getByLabelText('Trip name'), name);
   await pressButton('Save');
